@@ -1,0 +1,28 @@
+const esModules = 'flatbush|flatqueue|geoflatbush';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/app/'],
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: [
+              ['@babel/preset-env', {targets: {node: 'current'}}],
+              '@babel/preset-typescript',
+              ['@babel/preset-react', {runtime: 'automatic'}],
+            ],
+          },
+        ],
+      },
+      transformIgnorePatterns: [`node_modules/(?!(${esModules})/)`],
+    },
+    '<rootDir>/test/app/jest.config.js',
+  ],
+};
