@@ -1,0 +1,29 @@
+export type LatLon = {lat: number; lon: number};
+
+export const EARTH_RADIUS_M = 6_371_008.8;
+export const RADIANS = Math.PI / 180;
+
+/** Great-circle distance, by the haversine formula. */
+export const metresBetween = (a: LatLon, b: LatLon): number => {
+  const sinLat = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
+  const sinLon = Math.sin(((b.lon - a.lon) * RADIANS) / 2);
+  const h =
+    sinLat * sinLat +
+    Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * sinLon * sinLon;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
+};
+
+/** The place so many metres north and east of `from`. For short distances. */
+export const shifted = (
+  from: LatLon,
+  northM: number,
+  eastM: number,
+): LatLon => {
+  const metresPerDegree = EARTH_RADIUS_M * RADIANS;
+  const lon =
+    from.lon + eastM / (metresPerDegree * Math.cos(from.lat * RADIANS));
+  return {
+    lat: from.lat + northM / metresPerDegree,
+    lon: ((lon + 540) % 360) - 180,
+  };
+};
