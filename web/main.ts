@@ -1,0 +1,4 @@
+import {createBrowserPorts} from './browserPorts';
+import {mountApp} from './mountApp';
+
+mountApp({ports: createBrowserPorts(location.origin)});
