@@ -120,6 +120,8 @@ export const codeMailProgress = z.object({
   queued: z.number(),
   sent: z.number(),
   noAddress: z.number(),
+  /** Why queued mail is held up. The server keeps trying. */
+  delay: z.string().nullable(),
   failures: z.array(
     z.object({
       participantId: id,

@@ -3,6 +3,14 @@ import {text, time} from './common';
 import {raceEvent} from './events';
 import {participant} from './participants';
 
+/** Leaves out 0, 1, B, I, L, O, S, U and Z, which look like other characters. */
+export const JOIN_CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
+export const JOIN_CODE_LENGTH = 8;
+
+/** Case, spaces and dashes do not matter when a code is typed. */
+export const plainJoinCode = (typed: string): string =>
+  typed.toUpperCase().replace(/[^A-Z0-9]/g, '');
+
 export const redeemRequest = z.object({
   code: text(64),
   deviceId: text(200).min(1),

@@ -13,6 +13,9 @@ export const staffMember = z.object({
 });
 export type StaffMember = z.infer<typeof staffMember>;
 
+export const SIGN_IN_CODE_DIGITS = 8;
+export const SIGN_IN_CODE_MINUTES = 10;
+
 export const signInCodeRequest = z.object({email});
 export const sessionRequest = z.object({email, code: text(32)});
 

@@ -1,0 +1,78 @@
+import Fastify, {LogController} from 'fastify';
+import type {FastifyInstance} from 'fastify';
+import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {MINUTE_MS, SECOND_MS} from '../core/clock';
+import type {Clock} from '../core/clock';
+import type {PushChannel} from '../core/pushChannel';
+import {guardRoutes} from './access/guard';
+import type {Context, Foundation} from './context';
+import {openDatabase, openPool} from './db/database';
+import {migrate} from './db/migrate';
+import {features} from './features';
+import {acceptJson, MAX_JSON_BYTES} from './http/bodies';
+import {answerError} from './http/errors';
+import {loggerOptions} from './http/logging';
+import type {LogStream} from './http/logging';
+import {createJobs} from './jobs';
+import type {Mailer} from './mail/mailer';
+import {createOutbox} from './mail/outbox';
+import type {Settings} from './settings';
+
+export type ServerParts = {
+  settings: Settings;
+  clock: Clock;
+  mailer: Mailer;
+  push?: PushChannel;
+  /** The built console. Without it, the server has no page at `/`. */
+  consoleDir?: string;
+  /** Standard output by default. */
+  logStream?: LogStream;
+};
+
+const POOL_CONNECTIONS = 8;
+/** A phone on a low battery uploads every 120 s, and should keep its connection. */
+const KEEP_ALIVE_MS = 150 * SECOND_MS;
+const SLOWEST_REQUEST_MS = 5 * MINUTE_MS;
+
+const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
+  const app = Fastify({
+    logger: loggerOptions(settings.logLevel, logStream),
+    logController: new LogController({disableRequestLogging: true}),
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: MAX_JSON_BYTES,
+    keepAliveTimeout: KEEP_ALIVE_MS,
+    requestTimeout: SLOWEST_REQUEST_MS,
+    frameworkErrors: answerError,
+    // A request that has reached a closing server is served: it may be an SOS.
+    return503OnClosing: false,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  acceptJson(app);
+  return app;
+};
+
+/** Migrates the database and starts the jobs. The caller listens, and closes. */
+export const createServer = async (
+  parts: ServerParts,
+): Promise<FastifyInstance> => {
+  const {settings, clock, mailer, push} = parts;
+  await migrate(settings.databaseUrl);
+  const db = openDatabase(openPool(settings.databaseUrl, POOL_CONNECTIONS));
+
+  const app = createApp(parts);
+  const {log} = app;
+  const jobs = createJobs(log);
+  const outbox = createOutbox({db, clock, jobs, log}, mailer);
+  const foundation: Foundation = {settings, clock, db, log, jobs, outbox, push};
+  const context: Context = foundation;
+  app.addHook('preClose', () => jobs.stop());
+  app.addHook('onClose', () => db.destroy());
+
+  guardRoutes(app, foundation);
+  for (const feature of features) {
+    app.register(feature, context);
+  }
+  return app;
+};

@@ -1,0 +1,30 @@
+import type {FastifyError, FastifyServerOptions} from 'fastify';
+import {DatabaseError} from 'pg';
+
+export type LogStream = {write(line: string): void};
+
+type LoggedError = {type: string; code: string; message: string; stack: string};
+
+/** PostgreSQL quotes the values of a failed row, which may be a position or a code. */
+const withoutValues = (error: FastifyError): LoggedError => {
+  const {name, code, message, stack = ''} = error;
+  const quotesData = error instanceof DatabaseError && code.startsWith('22');
+  return {
+    type: name,
+    code,
+    message: quotesData ? 'The database refused a value' : message,
+    stack: stack.slice(stack.indexOf('\n    at ') + 1),
+  };
+};
+
+export const loggerOptions = (
+  level: string,
+  stream?: LogStream,
+): FastifyServerOptions['logger'] => ({
+  level,
+  stream,
+  serializers: {
+    err: withoutValues,
+    req: request => ({method: request.method, url: request.routeOptions?.url}),
+  },
+});

@@ -1,0 +1,41 @@
+import {join} from 'node:path';
+import {SECOND_MS, systemClock} from '../core/clock';
+import {createServer} from './createServer';
+import {createSmtpMailer} from './mail/smtpMailer';
+import {readSettings} from './settings';
+import {explainListenFailure, StartError} from './startError';
+
+/** Under the 10 s after which container runtimes kill a process. */
+const DRAIN_MS = 8 * SECOND_MS;
+/** Room for a field that connects all at once, after a restart or a dead zone. */
+const BACKLOG = 8192;
+
+const serve = async (): Promise<void> => {
+  const settings = readSettings(process.env);
+  const mailer = createSmtpMailer(settings.smtpUrl, settings.mailFrom);
+  const server = await createServer({
+    settings,
+    mailer,
+    clock: systemClock,
+    consoleDir: join(import.meta.dirname, '../web'),
+  });
+
+  const drain = async (): Promise<void> => {
+    server.log.info('Finishing the requests under way');
+    // What is still open by then was never acknowledged, so its sender retries.
+    setTimeout(() => process.exit(), DRAIN_MS).unref();
+    await server.close();
+    mailer.close();
+  };
+  process.on('SIGTERM', drain).on('SIGINT', drain);
+
+  const {host, port} = settings;
+  await server.listen({host, port, backlog: BACKLOG}).catch(error => {
+    throw explainListenFailure(error, settings);
+  });
+};
+
+serve().catch(error => {
+  console.error(error instanceof StartError ? error.message : error);
+  process.exit(1);
+});

@@ -1,0 +1,15 @@
+import {defineConfig} from 'vite';
+
+export default defineConfig({
+  root: import.meta.dirname,
+  oxc: {jsx: {runtime: 'automatic', development: false}},
+  build: {
+    ssr: 'main.ts',
+    target: 'node20',
+    outDir: '../dist/server',
+    emptyOutDir: true,
+    rolldownOptions: {
+      output: {entryFileNames: '[name].mjs', chunkFileNames: '[name].mjs'},
+    },
+  },
+});
