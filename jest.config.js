@@ -1,4 +1,4 @@
-const esModules = 'flatbush|flatqueue|geoflatbush';
+const esModules = 'flatbush|flatqueue|geoflatbush|encoding-sniffer|@exodus';
 
 module.exports = {
   testTimeout: 60_000,
