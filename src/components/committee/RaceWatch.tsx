@@ -1,0 +1,3 @@
+const RaceWatch = (): null => null;
+
+export default RaceWatch;

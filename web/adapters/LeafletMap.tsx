@@ -1,0 +1,5 @@
+import type {ReactElement} from 'react';
+
+const LeafletMap = (): ReactElement => <div />;
+
+export default LeafletMap;
