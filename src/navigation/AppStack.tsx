@@ -1,10 +1,16 @@
 import {NavigationContainer} from '@react-navigation/native';
 import type {LinkingOptions} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
-import type {ComponentType, ReactElement, ReactNode} from 'react';
+import type {
+  ComponentProps,
+  ComponentType,
+  ReactElement,
+  ReactNode,
+} from 'react';
 import Backdrop from '../components/Backdrop';
 import CommitteeFrame from '../components/committee/CommitteeFrame';
 import RaceWatch from '../components/committee/RaceWatch';
+import Wall from '../components/committee/Wall';
 import {committeeScreens} from '../screens/committee/routes';
 import SignInScreen from '../screens/committee/SignInScreen';
 import {organiserScreens} from '../screens/organiser/routes';
@@ -57,6 +63,13 @@ const renderForStaff = ({children}: {children: ReactNode}): ReactElement => (
   </Backdrop>
 );
 
+const renderOnWall = ({
+  state,
+  children,
+}: ComponentProps<typeof Wall>): ReactElement => (
+  <Wall state={state}>{children}</Wall>
+);
+
 /** Holds the screens that the person may see now. The first of them opens. */
 const AppStack = (): ReactElement => {
   const {restored, token, ended} = useStaffStore();
@@ -73,6 +86,7 @@ const AppStack = (): ReactElement => {
   return (
     <NavigationContainer linking={linking}>
       <Stack.Navigator
+        layout={renderOnWall}
         screenOptions={{headerShown: false}}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled">
         {token ? (
