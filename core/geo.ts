@@ -27,3 +27,15 @@ export const shifted = (
     lon: ((lon + 540) % 360) - 180,
   };
 };
+
+/** The direction to set off in, as degrees clockwise from north. */
+export const bearingBetween = (from: LatLon, to: LatLon): number => {
+  const fromLat = from.lat * RADIANS;
+  const toLat = to.lat * RADIANS;
+  const lon = (to.lon - from.lon) * RADIANS;
+  const east = Math.sin(lon) * Math.cos(toLat);
+  const north =
+    Math.cos(fromLat) * Math.sin(toLat) -
+    Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lon);
+  return (Math.atan2(east, north) / RADIANS + 360) % 360;
+};

@@ -1,0 +1,48 @@
+import type {RaceStatus} from '../api/participants';
+import {recentSpeedMs} from '../route/pace';
+import type {Position, RuleAlertType, RunnerState} from './runnerState';
+
+export type AlertPlace = {
+  lat: number;
+  lon: number;
+  accuracyM: number;
+  positionAt: number;
+  progressM: number | null;
+  paceMs: number | null;
+};
+
+export type StatusCause = 'tracking' | 'participant' | 'staff';
+
+/** What the server must store beside the new state, in this order. */
+export type Effect =
+  /** Opens an alert, or raises the unresolved one of this type again. */
+  | {
+      kind: 'raise';
+      type: RuleAlertType;
+      silent: boolean;
+      place: AlertPlace | null;
+    }
+  /** These two do nothing when staff have resolved the alert already. */
+  | {kind: 'silence'; type: RuleAlertType}
+  | {kind: 'resolve'; type: RuleAlertType}
+  /** May come again for the same checkpoint. The first one stands. */
+  | {kind: 'passage'; checkpointId: string; passedAt: number}
+  | {kind: 'status'; from: RaceStatus; to: RaceStatus; cause: StatusCause};
+
+export type Outcome = {state: RunnerState; effects: Effect[]};
+
+/** The last known position, as an alert carries it. */
+export const alertPlaceOf = (
+  state: RunnerState,
+  position: Position | undefined = state.position,
+): AlertPlace | null =>
+  position
+    ? {
+        lat: position.lat,
+        lon: position.lon,
+        accuracyM: position.accuracyM,
+        positionAt: position.at,
+        progressM: position.progressM,
+        paceMs: (state.track && recentSpeedMs(state.track.pace)) || null,
+      }
+    : null;

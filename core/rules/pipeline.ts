@@ -1,0 +1,177 @@
+import {coverageOf} from '../route/progress';
+import type {Progress} from '../route/progress';
+import {passagesBetween} from './checkpoints';
+import type {Outcome} from './effects';
+import {hasFinished, timeAtTheLine} from './finish';
+import {nextStillness} from './notMoving';
+import {isAccurate, nextOffRoute} from './offRoute';
+import {checkPoint} from './pointCheck';
+import type {Fix, Rejection} from './pointCheck';
+import {locate, positionOf} from './position';
+import {afterFinish, afterReaching} from './raceStatus';
+import {settleAlerts} from './runnerAlerts';
+import {highestSeqSeen} from './runnerState';
+import type {Position, Race, RunnerState} from './runnerState';
+import {takeTurn} from './turn';
+import type {Turn} from './turn';
+
+/** `fixes` are in seq order, each seq once. */
+export type Upload = {fixes: Fix[]; latest: Fix | null; rejected: Rejection[]};
+
+/** Needs no state, so the server can do it before it takes any lock. */
+export const checkUpload = (
+  body: {items: unknown[]; latest?: unknown},
+  now: number,
+): Upload => {
+  const fixes: Fix[] = [];
+  const rejected: Rejection[] = [];
+  for (const item of body.items) {
+    const checked = checkPoint(item, now);
+    if ('reason' in checked) {
+      rejected.push(checked);
+    } else if (!fixes.some(fix => fix.seq === checked.seq)) {
+      fixes.push(checked);
+    }
+  }
+  fixes.sort((a, b) => a.seq - b.seq);
+  const latest = body.latest ? checkPoint(body.latest, now) : null;
+  return {
+    fixes,
+    rejected,
+    latest: latest && 'reason' in latest ? null : latest,
+  };
+};
+
+const noteContact = ({state, race, now}: Turn, fix: Fix): void => {
+  const {position} = state;
+  const isRepeat =
+    position?.at === fix.at &&
+    position.lat === fix.lat &&
+    position.lon === fix.lon &&
+    position.seq !== fix.seq;
+  if (!isRepeat || state.phone === 'joined') {
+    state.heardAt = now;
+    state.stale = undefined;
+  }
+  if (state.phone === 'joined') {
+    state.phone = 'tracking';
+  }
+  // START and STOP may both have reached the server ahead of the points between them.
+  if (fix.at >= race.startsAt && !state.standing.started) {
+    state.standing = {...state.standing, started: true};
+  }
+};
+
+const moveMarker = ({state}: Turn, position: Position): void => {
+  if (position.seq >= highestSeqSeen(state)) {
+    state.position = position;
+  }
+};
+
+const testOffRoute = (
+  {state, race}: Turn,
+  fix: Fix,
+  {offsetM}: Progress,
+): void => {
+  state.offRoute = nextOffRoute(
+    state.offRoute,
+    offsetM,
+    fix.accuracyM,
+    race.offRouteThresholdM,
+  );
+  if (state.reroutedAt !== undefined && state.offRoute.status === 'on') {
+    state.reroutedAt = undefined;
+  }
+};
+
+/** Checkpoints, a non-starter's return and the finish. */
+const followCourse = (
+  {state, effects, race, now}: Turn,
+  {track}: Progress,
+): void => {
+  const before = state.track;
+  state.track = track;
+  const from = before && coverageOf(before);
+  const to = coverageOf(track);
+  if (!race.route || !from || !to || now < race.startsAt) {
+    return;
+  }
+  for (const passage of passagesBetween(
+    race.checkpoints,
+    {...from, at: before.at},
+    {...to, at: track.at},
+  )) {
+    effects.push({kind: 'passage', ...passage});
+  }
+  state.standing = afterReaching(
+    afterReaching(state.standing, from.reachedM),
+    to.reachedM,
+  );
+  const {index} = race.route;
+  if (
+    state.standing.finishedAt === undefined &&
+    hasFinished(to, index.lengthM)
+  ) {
+    state.standing = afterFinish(
+      state.standing,
+      timeAtTheLine(index, before, track),
+    );
+  }
+};
+
+const watchStillness = ({state, race, now}: Turn, fix: Fix): void => {
+  state.still =
+    now < race.startsAt ? undefined : nextStillness(state.still, fix);
+};
+
+/** The steps that each new point goes through. */
+const processFix = (turn: Turn, fix: Fix): Position => {
+  const progress = locate(turn, fix);
+  const position = positionOf(fix, progress);
+  noteContact(turn, fix);
+  moveMarker(turn, position);
+  if (progress && isAccurate(fix.accuracyM)) {
+    testOffRoute(turn, fix, progress);
+    followCourse(turn, progress);
+  }
+  watchStillness(turn, fix);
+  turn.state.seq = fix.seq;
+  return position;
+};
+
+/** The newest point of a backlog moves the marker, and advances no rule. */
+const previewFix = (turn: Turn, fix: Fix): void => {
+  const progress = locate(turn, fix);
+  const position = positionOf(fix, progress);
+  if (progress && progress.offsetM > turn.race.offRouteThresholdM) {
+    position.unjudged = true;
+  }
+  noteContact(turn, fix);
+  moveMarker(turn, position);
+};
+
+/** Duplicates and late points change nothing here. Storing them is the server's job. */
+export const applyUpload = (
+  before: RunnerState,
+  race: Race,
+  now: number,
+  {fixes, latest}: Pick<Upload, 'fixes' | 'latest'>,
+): Outcome =>
+  takeTurn(before, race, now, 'tracking', turn => {
+    const newestSeq = Math.max(
+      highestSeqSeen(before),
+      latest?.seq ?? -1,
+      fixes[fixes.length - 1]?.seq ?? -1,
+    );
+    for (const fix of fixes) {
+      if (fix.seq > turn.state.seq) {
+        const position = processFix(turn, fix);
+        if (fix.seq < newestSeq) {
+          settleAlerts(turn, position, true);
+        }
+      }
+    }
+    if (latest && latest.seq > highestSeqSeen(turn.state)) {
+      previewFix(turn, latest);
+    }
+  });

@@ -1,0 +1,64 @@
+import type {RaceStatus} from '../api/participants';
+
+/** A non-starter who gets this far along the course is racing after all. */
+const BACK_ON_COURSE_M = 200;
+
+/** The facts behind a race status. What staff set lies over the rest, so it can be undone. */
+export type Standing = {
+  started?: true;
+  withdrawing?: true;
+  finishedAt?: number;
+  byStaff?: {status: RaceStatus; at: number; fromM?: number};
+};
+
+export const raceStatusOf = (standing: Standing): RaceStatus => {
+  if (standing.byStaff) {
+    return standing.byStaff.status;
+  }
+  if (standing.finishedAt !== undefined) {
+    return 'finished';
+  }
+  if (!standing.started) {
+    return 'not_started';
+  }
+  return standing.withdrawing ? 'withdrawing' : 'on_course';
+};
+
+export const isStillOut = (status: RaceStatus): boolean =>
+  status === 'on_course' || status === 'withdrawing';
+
+/** The time at the line, or else when staff recorded the finish. */
+export const finishedAtOf = (standing: Standing): number | null =>
+  raceStatusOf(standing) === 'finished'
+    ? (standing.finishedAt ?? standing.byStaff?.at ?? null)
+    : null;
+
+/** A finish ends "still out" even where staff had set that, but never overrules their other words. */
+export const afterFinish = (
+  standing: Standing,
+  finishedAt: number,
+): Standing => ({
+  started: true,
+  finishedAt,
+  byStaff: isStillOut(raceStatusOf(standing)) ? undefined : standing.byStaff,
+});
+
+/** Puts someone marked as a non-starter back on course once they move along it. */
+export const afterReaching = (
+  standing: Standing,
+  reachedM: number,
+): Standing => {
+  const {byStaff} = standing;
+  if (
+    byStaff?.status !== 'did_not_start' &&
+    byStaff?.status !== 'not_started'
+  ) {
+    return standing;
+  }
+  const fromM = Math.min(byStaff.fromM ?? reachedM, reachedM);
+  return {
+    ...standing,
+    byStaff:
+      reachedM - fromM < BACK_ON_COURSE_M ? {...byStaff, fromM} : undefined,
+  };
+};

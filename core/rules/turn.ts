@@ -1,0 +1,98 @@
+import {
+  advanceProgress,
+  carryProgressOver,
+  coverageOf,
+} from '../route/progress';
+import type {Outcome, StatusCause} from './effects';
+import {hasFinishedOnStop} from './finish';
+import {OFF_ROUTE_START} from './offRoute';
+import {locate, positionOf} from './position';
+import {afterFinish, raceStatusOf} from './raceStatus';
+import {settleAlerts} from './runnerAlerts';
+import {highestSeqSeen} from './runnerState';
+import type {Race, RunnerState} from './runnerState';
+
+/** One transition under way. `state` is a shallow copy, whose fields the steps replace. */
+export type Turn = Outcome & {race: Race; now: number};
+
+/** Notices a replaced route or a move to another course. */
+const followRoute = (turn: Turn): void => {
+  const {state, race, now} = turn;
+  const {route} = race;
+  const {position, track} = state;
+  if (state.routeId === route?.id) {
+    return;
+  }
+  state.routeId = route?.id;
+  if (!position) {
+    return;
+  }
+  state.track = route
+    ? (track
+        ? carryProgressOver(route.index, track)
+        : advanceProgress(route.index, null, position)
+      ).track
+    : undefined;
+  const progress = locate(turn, position);
+  state.position = positionOf(position, progress);
+  state.reroutedAt = undefined;
+  if (!progress) {
+    state.offRoute = OFF_ROUTE_START;
+  } else if (progress.offsetM <= race.offRouteThresholdM) {
+    state.offRoute = {status: 'on', streak: 0};
+  } else if (state.offRoute.status !== 'off') {
+    state.offRoute = OFF_ROUTE_START;
+    state.reroutedAt = now;
+  }
+};
+
+const settleStanding = ({state, race, now}: Turn): void => {
+  const {standing, track} = state;
+  if (now < race.startsAt) {
+    // The start was put back, or the runner was moved to a later one.
+    if (standing.started) {
+      state.standing = {...standing, started: undefined};
+    }
+  } else if (state.phone === 'tracking' && !standing.started) {
+    state.standing = {...standing, started: true};
+  } else if (
+    state.phone === 'stopped' &&
+    race.route &&
+    track &&
+    !standing.byStaff &&
+    raceStatusOf(standing) === 'on_course'
+  ) {
+    const coverage = coverageOf(track);
+    if (
+      coverage &&
+      state.offRoute.status === 'on' &&
+      hasFinishedOnStop(coverage, race.route.index.lengthM)
+    ) {
+      state.standing = afterFinish(standing, track.at);
+    }
+  }
+};
+
+/** Runs a change, and then works out the status and the alerts that follow from it. */
+export const takeTurn = (
+  before: RunnerState,
+  race: Race,
+  now: number,
+  cause: StatusCause,
+  change: (turn: Turn) => void,
+): Outcome => {
+  const turn: Turn = {state: {...before}, effects: [], race, now};
+  const {state, effects} = turn;
+  followRoute(turn);
+  settleStanding(turn);
+  change(turn);
+  settleStanding(turn);
+
+  const from = raceStatusOf(before.standing);
+  const to = raceStatusOf(state.standing);
+  if (from !== to) {
+    effects.push({kind: 'status', from, to, cause});
+  }
+  settleAlerts(turn, state.position, highestSeqSeen(state) > state.seq);
+  return {state, effects};
+};
