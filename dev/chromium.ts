@@ -1,0 +1,26 @@
+import type {LaunchOptions} from '@playwright/test';
+import which from 'which';
+
+const USUAL_PROGRAMS = [
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+/** Playwright drives the system's browser, and downloads none. */
+export const chromiumLaunchOptions = (): LaunchOptions => {
+  const {CHROMIUM_PATH} = process.env;
+  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : USUAL_PROGRAMS)
+    .map(program => which.sync(program, {nothrow: true}))
+    .find(Boolean);
+  if (!executablePath) {
+    throw new Error(
+      'Chromium was not found, so install it or set CHROMIUM_PATH to its program.',
+    );
+  }
+  // Playwright itself turns off updates, sync and background networking.
+  return {executablePath, args: ['--disable-gpu', '--disable-quic']};
+};
