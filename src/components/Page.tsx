@@ -9,6 +9,8 @@ type PageProps = Partial<TitleBarProps> & {
   layout?: 'scroll' | 'centred' | 'list';
   /** Stays in view below the content. */
   footer?: ReactNode;
+  /** Leaves room for two columns on a laptop. */
+  wide?: boolean;
   children: ReactNode;
 };
 
@@ -18,22 +20,26 @@ const Page = ({
   right,
   layout = 'scroll',
   footer,
+  wide,
   children,
 }: PageProps): ReactElement => (
   <View role="main" style={styles.fill}>
     {title !== undefined && (
-      <View style={styles.column}>
+      <View style={[styles.column, wide && styles.wide]}>
         <TitleBar title={title} left={left} right={right} />
       </View>
     )}
     {layout === 'list' ? (
-      <View style={[styles.column, styles.fill]}>{children}</View>
+      <View style={[styles.column, wide && styles.wide, styles.fill]}>
+        {children}
+      </View>
     ) : (
       <ScrollView
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           styles.column,
+          wide && styles.wide,
           styles.padded,
           layout === 'centred' && styles.centred,
         ]}>
@@ -41,7 +47,9 @@ const Page = ({
       </ScrollView>
     )}
     {footer ? (
-      <View style={[styles.column, styles.padded]}>{footer}</View>
+      <View style={[styles.column, wide && styles.wide, styles.padded]}>
+        {footer}
+      </View>
     ) : null}
   </View>
 );
@@ -55,6 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
     gap: space.m,
   },
+  wide: {maxWidth: 1240},
   padded: {paddingTop: space.s, paddingBottom: space.l},
   centred: {flexGrow: 1, justifyContent: 'center', maxWidth: 440},
 });
