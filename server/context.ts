@@ -6,6 +6,7 @@ import type {Db} from './db/database';
 import type {Jobs} from './jobs';
 import type {Outbox} from './mail/outbox';
 import type {Settings} from './settings';
+import type {Tracking} from './tracking/tracking';
 
 /** What the server's shared services are built from. */
 export type Foundation = {
@@ -16,9 +17,10 @@ export type Foundation = {
   jobs: Jobs;
   outbox: Outbox;
   push?: PushChannel;
+  consoleDir?: string;
 };
 
-export type Context = Foundation;
+export type Context = Foundation & {tracking: Tracking};
 
 /** A folder's routes and jobs, as a Fastify plugin. */
 export type Feature = FastifyPluginAsyncZod<Context>;

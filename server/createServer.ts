@@ -10,13 +10,15 @@ import {openDatabase, openPool} from './db/database';
 import {migrate} from './db/migrate';
 import {features} from './features';
 import {acceptJson, MAX_JSON_BYTES} from './http/bodies';
-import {answerError} from './http/errors';
+import {answerError, notFound} from './http/errors';
 import {loggerOptions} from './http/logging';
 import type {LogStream} from './http/logging';
 import {createJobs} from './jobs';
 import type {Mailer} from './mail/mailer';
 import {createOutbox} from './mail/outbox';
+import {describeApi} from './service/openApi';
 import type {Settings} from './settings';
+import {createTracking} from './tracking/tracking';
 
 export type ServerParts = {
   settings: Settings;
@@ -49,6 +51,7 @@ const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(answerError);
+  app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   acceptJson(app);
   return app;
 };
@@ -57,7 +60,7 @@ const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
 export const createServer = async (
   parts: ServerParts,
 ): Promise<FastifyInstance> => {
-  const {settings, clock, mailer, push} = parts;
+  const {settings, clock, mailer, push, consoleDir} = parts;
   await migrate(settings.databaseUrl);
   const db = openDatabase(openPool(settings.databaseUrl, POOL_CONNECTIONS));
 
@@ -65,12 +68,25 @@ export const createServer = async (
   const {log} = app;
   const jobs = createJobs(log);
   const outbox = createOutbox({db, clock, jobs, log}, mailer);
-  const foundation: Foundation = {settings, clock, db, log, jobs, outbox, push};
-  const context: Context = foundation;
+  const foundation: Foundation = {
+    settings,
+    clock,
+    db,
+    log,
+    jobs,
+    outbox,
+    push,
+    consoleDir,
+  };
+  const context: Context = {
+    ...foundation,
+    tracking: createTracking(foundation),
+  };
   app.addHook('preClose', () => jobs.stop());
   app.addHook('onClose', () => db.destroy());
 
   guardRoutes(app, foundation);
+  describeApi(app, settings.publicUrl);
   for (const feature of features) {
     app.register(feature, context);
   }

@@ -102,6 +102,10 @@ export type ParticipantChange = z.infer<typeof participantChange>;
 export const rosterRow = z.tuple([id, z.string(), z.string(), id]);
 export type RosterRow = z.infer<typeof rosterRow>;
 
+/** Id and code. */
+export const codeRow = z.tuple([id, z.string()]);
+export type CodeRow = z.infer<typeof codeRow>;
+
 export const importAnswer = z.object({
   added: z.number(),
   updated: z.number(),
@@ -114,6 +118,8 @@ export const importPreview = importAnswer.extend({
   firstRows: z.array(participantInput),
 });
 export type ImportPreview = z.infer<typeof importPreview>;
+
+export const CARDS_PER_PAGE = 500;
 
 export const codeMailProgress = z.object({
   unsent: z.number(),

@@ -18,6 +18,6 @@ export type ReadinessReport = z.infer<typeof readinessReport>;
 export const readiness = readinessReport.extend({reportedAt: time});
 export type Readiness = z.infer<typeof readiness>;
 
-/** The board lists phones that have reported. */
-export const readinessRow = readiness.extend({participantId: id});
+/** A joined phone: its participant, when it last reported, and each `ReadinessKind` that it has. */
+export const readinessRow = z.tuple([id, time.nullable(), z.array(z.string())]);
 export type ReadinessRow = z.infer<typeof readinessRow>;

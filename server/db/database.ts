@@ -25,14 +25,18 @@ const socketThatGivesUp = (silenceMs: number): Socket => {
 export const openPool = (
   url: string,
   maxConnections: number,
-  silenceMs = MINUTE_MS,
+  silenceMs: number = MINUTE_MS,
+  options?: string,
 ): Pool => {
   const pool = new Pool({
     connectionString: url,
     max: maxConnections,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    // An idle connection leaves the pool before its socket can give up.
+    idleTimeoutMillis: silenceMs / 2,
     stream: () => socketThatGivesUp(silenceMs),
     application_name: 'sweepline',
+    options,
     types: countsAsNumbers,
   });
   // A cut connection fails its query and leaves the pool. Unheard, the same

@@ -85,6 +85,8 @@ export type OfficeTables = {
     /** The bound phone has tracked, so "Not me" can no longer free the code. */
     deviceStarted: Generated<boolean>;
     tokenHash: Buffer | null;
+    /** The lowest seq that the next phone to join is given. */
+    firstSeq: Generated<number>;
     /** A trigger raises it with each change that the phone shows. */
     revision: Generated<number>;
   };

@@ -1,4 +1,5 @@
 import {tzOffset} from '@date-fns/tz';
+import {LRUCache} from 'lru-cache';
 import type {RaceEvent} from '../../core/api/events';
 import {DAY_MS, MINUTE_MS} from '../../core/clock';
 import {invalid} from '../http/errors';
@@ -58,7 +59,7 @@ const changeBetween = (timeZone: string, from: number, to: number): number => {
 };
 
 /** The library's `tzScan` is right only to the hour, and Adelaide changes on the half. */
-export const utcOffsetsAround = (
+const scanOffsets = (
   timeZone: string,
   startsAt: Date,
   endsAt: Date,
@@ -76,4 +77,14 @@ export const utcOffsetsAround = (
     from: new Date(at).toISOString(),
     minutes: offsetAt(timeZone, at),
   }));
+};
+
+const scanned = new LRUCache<string, RaceEvent['utcOffsets']>({max: 1000});
+
+/** Remembered, because every phone of the field asks after a change to its event. */
+export const utcOffsetsAround: typeof scanOffsets = (...schedule) => {
+  const key = JSON.stringify(schedule);
+  const offsets = scanned.get(key) ?? scanOffsets(...schedule);
+  scanned.set(key, offsets);
+  return offsets;
 };

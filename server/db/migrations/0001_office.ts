@@ -105,16 +105,18 @@ const participants = sql`
     emergency_contact text not null default '',
     email text not null default '',
     phone text not null default '',
-    code text,
+    code text collate "C",
     device_id text,
     device_started boolean not null default false,
     token_hash bytea,
+    first_seq integer not null default 1,
     revision integer not null default 1,
-    constraint participants_bib unique (event_id, bib),
     constraint participants_course
       foreign key (event_id, course_id) references courses (event_id, id)
   );
   create index on participants (event_id, id);
+  create unique index participants_bib
+    on participants (event_id, ltrim(lower(bib), '0') collate "C");
   -- Being partial, these make no key, so changing them blocks no foreign key's insert.
   create unique index participants_code on participants (code)
     where code is not null;
@@ -220,6 +222,17 @@ const mail = sql`
     check ((mail is null) <> (participant_id is null))
   );
   create index on mail_outbox (lane, due_at, id) where state = 'queued';
+
+  create function forget_code_mail() returns trigger language plpgsql as $$
+  begin
+    delete from mail_outbox where participant_id = new.id;
+    return null;
+  end $$;
+
+  -- A new address has not had the code, whatever the old one got.
+  create trigger forget_code_mail after update of email on participants
+    for each row when (old.email <> new.email)
+    execute function forget_code_mail();
 `;
 
 export const up = async (db: Kysely<unknown>): Promise<void> => {

@@ -1,0 +1,38 @@
+/**
+ * @jsxRuntime automatic
+ * @jsxImportSource react
+ */
+import fastifyStatic from '@fastify/static';
+import {anyone} from '../access/rules';
+import type {Feature} from '../context';
+import {htmlDocument} from './brand';
+import JoinPage, {JOIN_SCRIPT} from './JoinPage';
+import {HTML, securePages} from './pageHeaders';
+
+const PAGE = {config: anyone, schema: {hide: true}};
+/** Vite names each asset after its content. */
+const FOR_EVER = {maxAge: '1y', immutable: true};
+
+export const pageRoutes: Feature = async (app, {settings, consoleDir}) => {
+  await securePages(app, settings);
+
+  const joinPage = htmlDocument(<JoinPage />);
+  app.get('/join', PAGE, (_request, reply) => reply.type(HTML).send(joinPage));
+  app.get('/join.js', PAGE, (_request, reply) =>
+    reply.type('text/javascript; charset=utf-8').send(JOIN_SCRIPT),
+  );
+
+  if (!consoleDir) {
+    return;
+  }
+  await app.register(fastifyStatic, {root: consoleDir, serve: false});
+  for (const path of ['/', '/console', '/console/*']) {
+    app.get(path, PAGE, (_request, reply) => reply.sendFile('index.html'));
+  }
+  app.get<{Params: {'*': string}}>('/*', PAGE, ({params}, reply) =>
+    reply.sendFile(
+      params['*'],
+      params['*'].startsWith('assets/') ? FOR_EVER : {},
+    ),
+  );
+};

@@ -1,0 +1,131 @@
+import {sql} from 'kysely';
+import type {Selectable, SelectQueryBuilder} from 'kysely';
+import type {Participant} from '../../core/api/participants';
+import type {StaffRole} from '../../core/api/staff';
+import {markerOf} from '../../core/rules/marker';
+import type {Db, Tables} from '../db/database';
+import {notFound} from '../http/errors';
+import type {ListPage} from '../http/longList';
+
+type Chosen = SelectQueryBuilder<
+  Tables & {p: Tables['participants']},
+  'p',
+  {id: number}
+>;
+
+const ENTRY_COLUMNS = [
+  'courseId',
+  'name',
+  'bib',
+  'emergencyContact',
+  'email',
+  'phone',
+  'code',
+  'deviceId',
+] as const;
+
+const TRACKING_COLUMNS = [
+  'phoneState',
+  'raceStatus',
+  'routeStatus',
+  'stale',
+  'notMoving',
+  'fixAt',
+  'lat',
+  'lon',
+  'progressM',
+  'battery',
+] as const;
+
+type ParticipantRow = Pick<
+  Selectable<Tables['participants']>,
+  'id' | 'eventId' | (typeof ENTRY_COLUMNS)[number]
+> &
+  Pick<Selectable<Tables['runners']>, (typeof TRACKING_COLUMNS)[number]> & {
+    hasSos: boolean;
+  };
+
+const hasSos = sql<boolean>`exists (
+  select from alerts a
+  where a.participant_id = p.id and a.type = 'sos' and a.state <> 'resolved'
+)`;
+
+export const pageOfField = (
+  db: Db,
+  eventId: number,
+  {afterId, limit}: ListPage,
+): Chosen =>
+  db
+    .selectFrom('participants as p')
+    .select('p.id')
+    .where('p.eventId', '=', eventId)
+    .where('p.id', '>', afterId)
+    .orderBy('p.id')
+    .limit(limit);
+
+export const readParticipantRows = (
+  chosen: Chosen,
+): Promise<ParticipantRow[]> =>
+  chosen
+    .innerJoin('runners', 'runners.participantId', 'p.id')
+    .select(['p.eventId', ...ENTRY_COLUMNS, ...TRACKING_COLUMNS])
+    .select(hasSos.as('hasSos'))
+    .execute();
+
+export const toParticipant = (
+  row: ParticipantRow,
+  viewer: StaffRole | 'participant',
+): Participant => ({
+  id: String(row.id),
+  eventId: String(row.eventId),
+  courseId: String(row.courseId),
+  name: row.name,
+  bib: row.bib,
+  emergencyContact: row.emergencyContact,
+  email: row.email,
+  phone: row.phone,
+  code: viewer === 'organiser' ? row.code : undefined,
+  deviceId: row.deviceId,
+  state: row.phoneState,
+  raceStatus: row.raceStatus,
+  marker: markerOf(
+    {
+      state: row.phoneState,
+      stale: row.stale,
+      routeStatus: row.routeStatus,
+      notMoving: row.notMoving,
+    },
+    row.hasSos,
+  ),
+  routeStatus: row.routeStatus,
+  progressM: row.progressM,
+  lastPointAt: row.fixAt?.toISOString() ?? null,
+  lastLat: row.lat,
+  lastLon: row.lon,
+  lastBattery: row.battery,
+});
+
+export const readParticipant = async (
+  db: Db,
+  id: number,
+  viewer: StaffRole | 'participant',
+): Promise<Participant> => {
+  const [row] = await readParticipantRows(
+    db.selectFrom('participants as p').select('p.id').where('p.id', '=', id),
+  );
+  if (!row) {
+    throw notFound('participant');
+  }
+  return toParticipant(row, viewer);
+};
+
+export type EntryRow = Selectable<Tables['participants']>;
+
+/** Take it before the runner's row, as every other writer does. */
+export const lockParticipant = (trx: Db, id: number): Promise<EntryRow> =>
+  trx
+    .selectFrom('participants')
+    .selectAll()
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => notFound('participant'));
