@@ -1,7 +1,4 @@
-/**
- * @jsxRuntime automatic
- * @jsxImportSource react
- */
+/** @jsxRuntime automatic @jsxImportSource react */
 import {sql} from 'kysely';
 import type {NotNull} from 'kysely';
 import QRCode from 'qrcode';

@@ -1,7 +1,4 @@
-/**
- * @jsxRuntime automatic
- * @jsxImportSource react
- */
+/** @jsxRuntime automatic @jsxImportSource react */
 import type {CSSProperties, ReactElement} from 'react';
 import {brand, htmlDocument} from '../pages/brand';
 import type {Mail} from './mailer';

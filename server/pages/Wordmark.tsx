@@ -1,7 +1,4 @@
-/**
- * @jsxRuntime automatic
- * @jsxImportSource react
- */
+/** @jsxRuntime automatic @jsxImportSource react */
 import type {ReactElement} from 'react';
 import {brand} from './brand';
 

@@ -1,7 +1,4 @@
-/**
- * @jsxRuntime automatic
- * @jsxImportSource react
- */
+/** @jsxRuntime automatic @jsxImportSource react */
 import fastifyStatic from '@fastify/static';
 import {anyone} from '../access/rules';
 import type {Feature} from '../context';

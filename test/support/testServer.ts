@@ -81,8 +81,18 @@ export const startTestServer = async (
   app.addHook('onRoute', ({method, url}) => {
     routes.push(...[method].flat().map(name => `${name} ${url}`));
   });
-  const url = await app.listen({host: '127.0.0.1', port: 0});
   const db = openDatabase(openPool(database.url, 2));
+  const close = async (): Promise<void> => {
+    await app.close();
+    await db.destroy();
+    await database.drop();
+  };
+  const url = await app
+    .listen({host: '127.0.0.1', port: 0})
+    .catch(async error => {
+      await close();
+      throw error;
+    });
   return {
     url,
     databaseUrl: database.url,
@@ -93,10 +103,6 @@ export const startTestServer = async (
     logLines,
     routes,
     client: (token, headers) => createTestClient(url, token, headers),
-    close: async () => {
-      await app.close();
-      await db.destroy();
-      await database.drop();
-    },
+    close,
   };
 };
