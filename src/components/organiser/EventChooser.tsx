@@ -1,9 +1,8 @@
-import {useEffect} from 'react';
 import type {ReactElement} from 'react';
 import type {StaffEvent} from '../../../core/api/events';
+import {eventDateText} from '../../../core/format';
 import {useEvents} from '../../api/eventQueries';
 import {usePorts} from '../../contexts/PortsContext';
-import {eventDateText} from '../../format';
 import {watchEvent} from '../../stores/staffStore';
 import InfoRow from '../InfoRow';
 import Page from '../Page';
@@ -15,13 +14,6 @@ import SignOutButton from './SignOutButton';
 const EventChooser = (): ReactElement => {
   const ports = usePorts();
   const events = useEvents().data?.items ?? [];
-  const onlyEventId = events.length === 1 ? events[0].id : null;
-
-  useEffect(() => {
-    if (onlyEventId) {
-      void watchEvent(ports, onlyEventId);
-    }
-  }, [ports, onlyEventId]);
 
   const renderChoice = (event: StaffEvent): ReactElement => (
     <InfoRow

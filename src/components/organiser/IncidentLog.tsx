@@ -1,27 +1,27 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useIsFocused} from '@react-navigation/native';
 import {useInfiniteQuery} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import type {List} from '../../../core/api/common';
 import type {StaffEvent} from '../../../core/api/events';
 import {noteInput} from '../../../core/api/incidentLog';
-import type {LogEntry, NoteInput} from '../../../core/api/incidentLog';
+import type {LogEntry} from '../../../core/api/incidentLog';
+import {eventTimeText} from '../../../core/format';
 import {useDownload} from '../../api/eventQueries';
 import {useStaffAction} from '../../api/staffQueries';
 import {useStaffApi} from '../../contexts/StaffApiContext';
-import {eventTimeText} from '../../format';
+import {joinFacts} from '../../live/words';
 import {space} from '../../theme';
 import AppText from '../AppText';
 import Button from '../Button';
 import Cluster from '../Cluster';
 import Failure from '../Failure';
-import FormField from '../FormField';
 import type {IconName} from '../Icon';
 import InfoRow from '../InfoRow';
 import Loading from '../Loading';
+import TextField from '../TextField';
 import {POLL_MS} from './queries';
+import {useDraft} from './useDraft';
 
 type IncidentLogProps = {event: StaffEvent; participantId?: string};
 
@@ -52,40 +52,32 @@ const IncidentLog = ({
     refetchInterval: POLL_MS,
     subscribed: useIsFocused(),
   });
-  const form = useForm({
-    resolver: zodResolver(noteInput),
-    values: {text: '', participantId},
+  const draft = useDraft([path, participantId].join(), noteInput.shape.text);
+  const note = useStaffAction(async (_, text: string) => {
+    const answer = await api.post(path, {text, participantId});
+    draft.clear();
+    return answer;
   });
-  const note = useStaffAction((client, input: NoteInput) =>
-    client.post(path, input),
-  );
   const download = useDownload();
   const entries = log.data?.pages.flat();
-
-  const handleAddNote = form.handleSubmit(input =>
-    note.mutate(input, {onSuccess: () => form.reset()}),
-  );
 
   const renderEntry = (entry: LogEntry): ReactElement => (
     <InfoRow
       key={entry.id}
       icon={icons[entry.kind]}
       text={entry.text}
-      detail={[
+      detail={joinFacts(
         eventTimeText(event, entry.at, 'd MMM, HH:mm:ss'),
         !participantId && entry.bib && `${entry.bib} ${entry.name}`,
         entry.staffEmail,
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      )}
     />
   );
 
   return (
     <View style={styles.log}>
-      <FormField
-        control={form.control}
-        name="text"
+      <TextField
+        {...draft.field}
         label="Note"
         hint="A note cannot be changed or removed."
         multiline
@@ -95,7 +87,7 @@ const IncidentLog = ({
           icon="plus"
           label="Add note"
           busy={note.isPending}
-          onPress={handleAddNote}
+          onPress={() => draft.submit(note.mutate)}
         />
         {!participantId && (
           <Button

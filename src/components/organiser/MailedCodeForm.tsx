@@ -3,7 +3,11 @@ import {useMutation} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import {sessionRequest} from '../../../core/api/staff';
+import {
+  sessionRequest,
+  SIGN_IN_CODE_DIGITS,
+  SIGN_IN_CODE_MINUTES,
+} from '../../../core/api/staff';
 import type {StaffSession} from '../../../core/api/staff';
 import {usePorts} from '../../contexts/PortsContext';
 import {useStaffApi} from '../../contexts/StaffApiContext';
@@ -67,6 +71,7 @@ const MailedCodeForm = ({
         control={form.control}
         name="code"
         label="Sign-in code"
+        hint={`${SIGN_IN_CODE_DIGITS} digits. It works once, within ${SIGN_IN_CODE_MINUTES} minutes.`}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"

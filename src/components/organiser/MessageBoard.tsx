@@ -9,6 +9,7 @@ import AppText from '../AppText';
 import ChoiceChips from '../ChoiceChips';
 import Failure from '../Failure';
 import Loading from '../Loading';
+import {courseOptions} from './courseOptions';
 import MessageForm from './MessageForm';
 import {usePolled} from './queries';
 import SentMessage from './SentMessage';
@@ -28,7 +29,7 @@ const MessageBoard = ({event}: MessageBoardProps): ReactElement => {
           label="Send to"
           options={[
             {value: undefined, label: 'Everyone'},
-            ...event.courses.map(({id, name}) => ({value: id, label: name})),
+            ...courseOptions(event),
           ]}
           value={course?.id}
           onChange={setCourseId}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {List} from '../../../core/api/common';
 import type {StaffEvent} from '../../../core/api/events';
 import type {Message} from '../../../core/api/messages';
-import {eventTimeText} from '../../format';
+import {eventTimeText} from '../../../core/format';
 import {space, tones} from '../../theme';
 import Failure from '../Failure';
 import InfoRow from '../InfoRow';

@@ -1,7 +1,5 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import type {ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
 import {messageInput} from '../../../core/api/messages';
 import type {MessageInput} from '../../../core/api/messages';
 import {useStaffAction} from '../../api/staffQueries';
@@ -9,8 +7,9 @@ import Button from '../Button';
 import Cluster from '../Cluster';
 import ConfirmDialog from '../ConfirmDialog';
 import Failure from '../Failure';
-import FormField from '../FormField';
 import InfoRow from '../InfoRow';
+import TextField from '../TextField';
+import {useDraft} from './useDraft';
 
 type MessageFormProps = {
   eventId: string;
@@ -24,25 +23,22 @@ const MessageForm = ({
   to,
   question,
 }: MessageFormProps): ReactElement => {
-  const form = useForm({
-    resolver: zodResolver(messageInput),
-    defaultValues: {text: ''},
-  });
+  const path = `/events/${eventId}/messages`;
+  const draft = useDraft(
+    [path, to.participantIds].join(),
+    messageInput.shape.text,
+  );
   const [unconfirmed, setUnconfirmed] = useState<string | null>(null);
-  const sending = useStaffAction((api, text: string) =>
-    api.post(`/events/${eventId}/messages`, {...to, text}),
-  );
-  const thenClear = {onSuccess: () => form.reset()};
-
-  const handleSend = form.handleSubmit(({text}) =>
-    question ? setUnconfirmed(text) : sending.mutate(text, thenClear),
-  );
+  const sending = useStaffAction(async (api, text: string) => {
+    const answer = await api.post(path, {...to, text});
+    draft.clear();
+    return answer;
+  });
 
   return (
     <>
-      <FormField
-        control={form.control}
-        name="text"
+      <TextField
+        {...draft.field}
         label="Message"
         hint="A phone that is tracking gets it with its next upload, even when locked."
         multiline
@@ -52,7 +48,9 @@ const MessageForm = ({
           icon="paper-plane"
           label="Send message"
           busy={sending.isPending}
-          onPress={handleSend}
+          onPress={() =>
+            draft.submit(question ? setUnconfirmed : sending.mutate)
+          }
         />
       </Cluster>
       {unconfirmed === null && <Failure error={sending.error} />}
@@ -61,7 +59,7 @@ const MessageForm = ({
           title={question}
           text="It sounds on each of their phones, and cannot be taken back."
           confirmLabel="Send"
-          onConfirm={() => sending.mutateAsync(unconfirmed, thenClear)}
+          onConfirm={() => sending.mutateAsync(unconfirmed)}
           onClose={() => setUnconfirmed(null)}>
           <InfoRow icon="comment" text={unconfirmed} />
         </ConfirmDialog>

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {usePorts} from '../../contexts/PortsContext';
@@ -6,15 +5,13 @@ import {useStaffApi} from '../../contexts/StaffApiContext';
 import {forgetStaffSession} from '../../stores/staffStore';
 import {space} from '../../theme';
 import AppText from '../AppText';
-import Button from '../Button';
-import ConfirmDialog from '../ConfirmDialog';
+import AskFirstButton from './AskFirstButton';
 import {useAccount} from './queries';
 
 const SignOutButton = (): ReactElement => {
   const ports = usePorts();
   const api = useStaffApi();
   const account = useAccount().data;
-  const [asking, setAsking] = useState(false);
 
   // A borrowed laptop must forget the session even when the server is out of reach.
   const handleSignOut = (): Promise<unknown> =>
@@ -29,22 +26,14 @@ const SignOutButton = (): ReactElement => {
           Signed in as {account.email}
         </AppText>
       )}
-      <Button
-        kind="secondary"
+      <AskFirstButton
         icon="sign-out"
         label="Sign out"
-        onPress={() => setAsking(true)}
+        question="Sign out?"
+        consequence="This device will stop showing the race and sounding its alarms."
+        onConfirm={handleSignOut}
         style={styles.button}
       />
-      {asking && (
-        <ConfirmDialog
-          title="Sign out?"
-          text="This device will stop showing the race and sounding its alarms."
-          confirmLabel="Sign out"
-          onConfirm={handleSignOut}
-          onClose={() => setAsking(false)}
-        />
-      )}
     </View>
   );
 };

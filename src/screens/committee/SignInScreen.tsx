@@ -9,6 +9,7 @@ import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import Failure from '../../components/Failure';
 import FormField from '../../components/FormField';
+import Logo from '../../components/Logo';
 import MailedCodeForm from '../../components/organiser/MailedCodeForm';
 import Page from '../../components/Page';
 import {useStaffApi} from '../../contexts/StaffApiContext';
@@ -38,6 +39,7 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>): ReactElement => {
 
   return (
     <Page layout="centred">
+      <Logo size={72} />
       <AppText role="heading" variant="greeting" centred>
         Sweepline
       </AppText>

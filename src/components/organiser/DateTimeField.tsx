@@ -1,0 +1,95 @@
+import {format, parseISO} from 'date-fns';
+import {useState} from 'react';
+import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import type {Control, FieldPath, FieldValues} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
+import {space} from '../../theme';
+import AppText from '../AppText';
+import Cluster from '../Cluster';
+import TextField from '../TextField';
+import CalendarDialog from './CalendarDialog';
+import PickerField from './PickerField';
+import {clockTimeOf} from './wallClock';
+
+type DateTimeFieldProps<Values extends FieldValues, Output> = {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+  onDayChange?(day: string): void;
+};
+
+/** Edits a wall-clock time such as 2027-10-30T22:00. */
+const DateTimeField = <Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+  hint,
+  onDayChange,
+}: DateTimeFieldProps<Values, Output>): ReactElement => {
+  const {field, fieldState} = useController({control, name});
+  const [day, time = ''] = (field.value ?? '').split('T');
+  const [typedTime, setTypedTime] = useState(time);
+  const [choosingDay, setChoosingDay] = useState(false);
+
+  const handleDay = (chosen: string): void => {
+    field.onChange(`${chosen}T${time}`);
+    onDayChange?.(chosen);
+  };
+
+  const handleTime = (typed: string): void => {
+    setTypedTime(typed);
+    field.onChange(`${day}T${clockTimeOf(typed)}`);
+  };
+
+  return (
+    <View style={styles.field}>
+      <Cluster>
+        <View style={styles.day}>
+          <PickerField
+            label={`${label} date`}
+            icon="calendar"
+            value={day && format(parseISO(day), 'EEE d MMM yyyy')}
+            error={fieldState.invalid && !day ? 'Choose a date' : undefined}
+            onPress={() => setChoosingDay(true)}
+          />
+        </View>
+        <View style={styles.time}>
+          <TextField
+            ref={field.ref}
+            label={`${label} time`}
+            placeholder="hh:mm"
+            inputMode="numeric"
+            selectTextOnFocus
+            value={typedTime}
+            error={
+              fieldState.invalid && (day || !time)
+                ? 'Use 00:00 to 23:59'
+                : undefined
+            }
+            onChangeText={handleTime}
+            onBlur={() => setTypedTime(time || typedTime)}
+          />
+        </View>
+      </Cluster>
+      {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
+      {choosingDay && (
+        <CalendarDialog
+          title={`${label} date`}
+          day={day}
+          onChoose={handleDay}
+          onClose={() => setChoosingDay(false)}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: {gap: space.xs},
+  day: {flexGrow: 2, flexBasis: 180},
+  time: {flexGrow: 1, flexBasis: 90},
+});
+
+export default DateTimeField;

@@ -1,0 +1,99 @@
+import {FlashList} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useDeferredValue, useMemo, useRef, useState} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import type {Roster, RosterEntry} from '../../live/roster';
+import {searchPeople} from '../../live/search';
+import {space} from '../../theme';
+import AppText from '../AppText';
+import TextField from '../TextField';
+import {useWide} from '../useWide';
+
+type RosterListProps = {
+  people: Roster;
+  renderPerson(person: RosterEntry): ReactElement;
+  emptyText?: string;
+  /** Beside the list on a laptop. On a phone it is above, and scrolls away with it. */
+  panel: ReactNode;
+};
+
+const RosterList = ({
+  people,
+  renderPerson,
+  emptyText,
+  panel,
+}: RosterListProps): ReactElement => {
+  const wide = useWide();
+  const list = useRef<FlashListRef<RosterEntry>>(null);
+  const [query, setQuery] = useState('');
+  const sought = useDeferredValue(query);
+  const found = useMemo(() => searchPeople(people, sought), [people, sought]);
+
+  const handleQuery = (typed: string): void => {
+    setQuery(typed);
+    if (wide) {
+      list.current?.scrollToTop({animated: false});
+    }
+  };
+
+  const search = (people.length > 0 || query !== '') && (
+    <TextField
+      search
+      label="Search by bib or name"
+      value={query}
+      onChangeText={handleQuery}
+    />
+  );
+
+  return (
+    <View style={styles.columns}>
+      <View style={styles.list}>
+        {wide && <View style={styles.above}>{search}</View>}
+        <FlashList
+          ref={list}
+          data={found}
+          keyExtractor={({id}) => id}
+          renderItem={({item}) => renderPerson(item)}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={{disabled: true}}
+          ListHeaderComponent={
+            wide ? null : (
+              <View style={styles.above}>
+                {panel}
+                {search}
+              </View>
+            )
+          }
+          ListEmptyComponent={
+            <AppText variant="empty" style={styles.empty}>
+              {people.length > 0
+                ? 'Nobody here has that bib or name.'
+                : emptyText}
+            </AppText>
+          }
+        />
+      </View>
+      {wide && (
+        <View style={styles.panel}>
+          <ScrollView contentContainerStyle={styles.above}>{panel}</ScrollView>
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: space.s,
+    marginHorizontal: -space.xs,
+  },
+  list: {flex: 3},
+  panel: {flex: 2},
+  above: {gap: space.m, paddingHorizontal: space.xs, paddingVertical: space.s},
+  empty: {padding: space.xl},
+});
+
+export default RosterList;

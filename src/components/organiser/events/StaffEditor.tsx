@@ -1,0 +1,125 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import type {ReactElement} from 'react';
+import {useController, useForm} from 'react-hook-form';
+import type {List} from '../../../../core/api/common';
+import type {StaffEvent} from '../../../../core/api/events';
+import {staffAssignment} from '../../../../core/api/staff';
+import type {StaffAssignment, StaffMember} from '../../../../core/api/staff';
+import {useStaffAction, useStaffQuery} from '../../../api/staffQueries';
+import AppText from '../../AppText';
+import Button from '../../Button';
+import Card from '../../Card';
+import ChoiceChips from '../../ChoiceChips';
+import Cluster from '../../Cluster';
+import Failure from '../../Failure';
+import FormField from '../../FormField';
+import InfoRow from '../../InfoRow';
+import Loading from '../../Loading';
+import AskFirstButton from '../AskFirstButton';
+import Columns from '../Columns';
+import {useAccount} from '../queries';
+
+type StaffEditorProps = {event: StaffEvent};
+
+const roles = {
+  operator: {
+    value: 'operator',
+    label: 'Operator',
+    powers:
+      'An operator watches the race, answers alerts and is mailed each SOS. They see no codes.',
+  },
+  organiser: {
+    value: 'organiser',
+    label: 'Organiser',
+    powers:
+      'An organiser can also change the event, see its codes, assign staff and close it.',
+  },
+} as const;
+
+const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
+  const path = `/events/${event.id}/staff`;
+  const staff = useStaffQuery<List<StaffMember>>(path);
+  const ownId = useAccount().data?.userId;
+  const form = useForm({
+    resolver: zodResolver(staffAssignment),
+    defaultValues: {email: '', role: 'operator'},
+  });
+  const role = useController({control: form.control, name: 'role'}).field;
+  const adding = useStaffAction((api, input: StaffAssignment) =>
+    api.post(path, input),
+  );
+  const removing = useStaffAction((api, userId: string) =>
+    api.delete(`${path}/${userId}`),
+  );
+  const organisers = staff.data?.items.filter(
+    member => member.role === 'organiser',
+  );
+
+  const handleAdd = form.handleSubmit(input =>
+    adding.mutate(input, {onSuccess: () => form.reset()}),
+  );
+
+  const renderMember = (member: StaffMember): ReactElement => (
+    <InfoRow
+      key={member.userId}
+      icon="user"
+      text={member.email}
+      detail={
+        roles[member.role].label + (member.userId === ownId ? ' · you' : '')
+      }>
+      {organisers?.some(other => other !== member) && (
+        <AskFirstButton
+          destructive
+          kind="link"
+          label="Remove"
+          spokenLabel={`Remove ${member.email}`}
+          question="Remove from the staff?"
+          consequence={`${member.email} loses this event at once, on screens that are open too.`}
+          onConfirm={() => removing.mutateAsync(member.userId)}
+        />
+      )}
+    </InfoRow>
+  );
+
+  return (
+    <Columns
+      first={
+        <Card title="Add someone">
+          <FormField
+            control={form.control}
+            name="email"
+            label="E-mail address"
+            inputMode="email"
+            autoComplete="off"
+            autoCapitalize="none"
+            autoCorrect={false}
+          />
+          <ChoiceChips
+            wrap
+            label="Role"
+            options={Object.values(roles)}
+            value={role.value}
+            onChange={role.onChange}
+          />
+          <AppText variant="caption">{roles[role.value].powers}</AppText>
+          <Failure error={adding.error} />
+          <Cluster>
+            <Button
+              icon="plus"
+              label="Add to staff"
+              busy={adding.isPending}
+              onPress={handleAdd}
+            />
+          </Cluster>
+        </Card>
+      }
+      second={
+        staff.data?.items.map(renderMember) ?? (
+          <Loading what="the staff" query={staff} />
+        )
+      }
+    />
+  );
+};
+
+export default StaffEditor;

@@ -1,0 +1,48 @@
+import type {ReadinessRow} from '../../../../core/api/readiness';
+import type {ReadinessKind} from '../../../../core/readinessProblems';
+import type {ToneName} from '../../../theme';
+import type {IconName} from '../../Icon';
+
+export const standings = {
+  ready: {label: 'Ready', tone: 'good', icon: 'check'},
+  needs_fix: {label: 'Needs a fix', tone: 'warn', icon: 'wrench'},
+  joined: {label: 'Joined', tone: 'info', icon: 'hourglass-half'},
+  not_joined: {label: 'Not joined', tone: 'quiet', icon: 'minus-circle'},
+} satisfies Record<string, {label: string; tone: ToneName; icon: IconName}>;
+export type Standing = keyof typeof standings;
+
+export const problemLabels: Record<string, string> = {
+  permission: 'Permission',
+  location_off: 'Location off',
+  approximate: 'Precise location',
+  notifications: 'Notifications',
+  battery_saver: 'Battery Saver',
+  battery_optimised: 'Battery optimisation',
+  low_battery: 'Low battery',
+} satisfies Record<ReadinessKind, string>;
+
+export const standingOf = (row: ReadinessRow | undefined): Standing => {
+  if (!row) {
+    return 'not_joined';
+  }
+  const [, reportedAt, problems] = row;
+  if (reportedAt === null) {
+    return 'joined';
+  }
+  return problems.length > 0 ? 'needs_fix' : 'ready';
+};
+
+/** The people under each standing, and under each kind of problem. */
+export const groupByReadiness = <Person extends {id: string}>(
+  people: readonly Person[],
+  rows: Map<string, ReadinessRow>,
+): Partial<Record<string, Person[]>> => {
+  const groups: Record<string, Person[]> = {};
+  for (const person of people) {
+    const row = rows.get(person.id);
+    for (const group of [standingOf(row), ...(row?.[2] ?? [])]) {
+      (groups[group] ??= []).push(person);
+    }
+  }
+  return groups;
+};
