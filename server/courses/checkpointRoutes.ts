@@ -1,0 +1,125 @@
+import {
+  checkpoint,
+  checkpointChange,
+  checkpointInput,
+  passage,
+} from '../../core/api/checkpoints';
+import type {Passage} from '../../core/api/checkpoints';
+import {listOf} from '../../core/api/common';
+import {organiserOf, staffOf} from '../access/rules';
+import type {Feature} from '../context';
+import {sendLongList} from '../http/longList';
+import {idParams, noContent} from '../http/schemas';
+import {changeSetup} from './changeSetup';
+import {
+  addCheckpoint,
+  changeCheckpoint,
+  removeCheckpoint,
+  toCheckpoint,
+} from './checkpoints';
+
+export const checkpointRoutes: Feature = async (app, context) => {
+  const {db} = context;
+
+  app.get(
+    '/events/:id/checkpoints',
+    {
+      config: staffOf('event'),
+      schema: {
+        summary: 'The checkpoints, by course and distance',
+        params: idParams,
+        response: {200: listOf(checkpoint)},
+      },
+    },
+    async ({params}) => {
+      const rows = await db
+        .selectFrom('checkpoints')
+        .selectAll()
+        .where('eventId', '=', params.id)
+        .orderBy('courseId')
+        .orderBy('distanceM')
+        .execute();
+      return {items: rows.map(toCheckpoint)};
+    },
+  );
+
+  app.post(
+    '/events/:id/checkpoints',
+    {
+      config: organiserOf('event'),
+      schema: {
+        summary: 'Add a checkpoint at a distance along the route',
+        params: idParams,
+        body: checkpointInput,
+        response: {200: checkpoint},
+      },
+    },
+    request =>
+      changeSetup(context, request, (trx, event) =>
+        addCheckpoint(trx, event, request.body),
+      ),
+  );
+
+  app.patch(
+    '/checkpoints/:id',
+    {
+      config: organiserOf('checkpoint'),
+      schema: {
+        summary: 'Change a checkpoint',
+        params: idParams,
+        body: checkpointChange,
+        response: {200: checkpoint},
+      },
+    },
+    request =>
+      changeSetup(context, request, (trx, event) =>
+        changeCheckpoint(trx, event, request.params.id, request.body),
+      ),
+  );
+
+  app.delete(
+    '/checkpoints/:id',
+    {
+      config: organiserOf('checkpoint'),
+      schema: {
+        summary: 'Remove a checkpoint and its passages',
+        params: idParams,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      await changeSetup(context, request, trx =>
+        removeCheckpoint(trx, request.params.id),
+      );
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/checkpoints/:id/passages',
+    {
+      config: staffOf('checkpoint'),
+      schema: {
+        summary: 'Who has passed a checkpoint, and when',
+        params: idParams,
+        response: {200: listOf(passage)},
+      },
+    },
+    ({params}, reply) =>
+      sendLongList(reply, {
+        readPage: ({afterId, limit}) =>
+          db
+            .selectFrom('passages')
+            .select(['participantId as id', 'passedAt'])
+            .where('checkpointId', '=', params.id)
+            .where('participantId', '>', afterId)
+            .orderBy('participantId')
+            .limit(limit)
+            .execute(),
+        toItem: ({id, passedAt}): Passage => ({
+          participantId: String(id),
+          passedAt: passedAt.toISOString(),
+        }),
+      }),
+  );
+};
