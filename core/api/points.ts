@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {alertState} from './alerts';
 import {id, latitude, longitude, time} from './common';
-import {raceStatus} from './participants';
+import {phoneState, raceStatus} from './participants';
 
 export const MAX_BATCH_POINTS = 20;
 
@@ -29,11 +29,14 @@ export type UploadRequest = {
 };
 
 export const uploadAnswer = z.object({
+  /** The highest seq stored, or 0 before the first point. */
   highestSeq: z.number(),
   rejected: z.array(z.object({seq: z.number().nullable(), reason: z.string()})),
   serverTime: time,
   /** When it differs from the phone's, the phone reads `GET /me` again. */
   revision: z.string(),
+  /** When it differs from the phone's, a START or STOP went astray. */
+  state: phoneState,
   raceStatus,
   /** The state of the participant's newest SOS. */
   sos: alertState.nullable(),

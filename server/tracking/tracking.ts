@@ -13,6 +13,7 @@ import {
   applyTime,
   nextDueAt,
 } from '../../core/rules/transitions';
+import {NO_PLACE} from '../alerts/sosPlace';
 import type {Foundation} from '../context';
 import type {Db} from '../db/database';
 import {createRaceReader} from './races';
@@ -169,14 +170,7 @@ export const createTracking = ({clock}: Foundation): Tracking => {
       }
       await trx
         .updateTable('alerts')
-        .set({
-          lat: null,
-          lon: null,
-          accuracyM: null,
-          positionAt: null,
-          progressM: null,
-          paceMs: null,
-        })
+        .set(NO_PLACE)
         .where('eventId', '=', eventId)
         .execute();
     },

@@ -1,0 +1,77 @@
+import {
+  alert,
+  alertChange,
+  alertState,
+  sosRequest,
+} from '../../core/api/alerts';
+import {listOf} from '../../core/api/common';
+import {SECOND_MS} from '../../core/clock';
+import {staffOf, tokenCheckedByHandler} from '../access/rules';
+import type {Feature} from '../context';
+import {openDatabase, openPool} from '../db/database';
+import {jsonInTurns, sendJson} from '../http/jsonInTurns';
+import {eventIdQuery, idParams} from '../http/schemas';
+import {answerAlert} from './answerAlert';
+import {createSosDesk} from './raiseSos';
+import {readLastResolvedAlerts, readUnresolvedAlerts} from './readAlerts';
+
+const SOS_CONNECTIONS = 2;
+/** Under the 10 s after which a phone sends its SOS again. */
+const DATABASE_PATIENCE_MS = 8 * SECOND_MS;
+
+export const alertRoutes: Feature = async (app, context) => {
+  const {db, clock, settings} = context;
+  const sosDb = openDatabase(
+    openPool(settings.databaseUrl, SOS_CONNECTIONS, DATABASE_PATIENCE_MS),
+  );
+  app.addHook('onClose', () => sosDb.destroy());
+  const raiseSos = createSosDesk(sosDb, context);
+
+  app.post(
+    '/alerts',
+    {
+      config: tokenCheckedByHandler,
+      schema: {
+        summary: 'Raise an SOS',
+        body: sosRequest,
+        response: {200: alert},
+      },
+    },
+    ({tokenHash, body}) => raiseSos(tokenHash, body),
+  );
+
+  app.get(
+    '/alerts',
+    {
+      config: staffOf('eventInQuery'),
+      schema: {
+        summary:
+          'List the unresolved alerts, or the last 200 resolved, newest first',
+        querystring: eventIdQuery.extend({state: alertState.optional()}),
+        response: {200: listOf(alert)},
+      },
+    },
+    async ({query: {eventId, state}}, reply) => {
+      const alerts = await (state === 'resolved'
+        ? readLastResolvedAlerts(db, eventId)
+        : readUnresolvedAlerts(db, 'eventId', eventId));
+      const items = alerts.filter(each => !state || each.state === state);
+      await sendJson(reply, await jsonInTurns({items}));
+    },
+  );
+
+  app.patch(
+    '/alerts/:id',
+    {
+      config: staffOf('alert'),
+      schema: {
+        summary: 'Acknowledge or resolve an alert',
+        params: idParams,
+        body: alertChange,
+        response: {200: alert},
+      },
+    },
+    ({params, body, staff}) =>
+      answerAlert(db, params.id, body, staff.id, clock.now()),
+  );
+};

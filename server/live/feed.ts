@@ -1,0 +1,161 @@
+import {SECOND_MS} from '../../core/clock';
+import type {Clock} from '../../core/clock';
+import {readAlerts} from '../alerts/readAlerts';
+import type {Db} from '../db/database';
+import {inTurns} from '../inTurns';
+import {dispatchOf, frameOf} from './consoleStream';
+import type {ConsoleStream, Frame} from './consoleStream';
+import {changedBetween} from './moment';
+import type {Moment} from './moment';
+import {oneAtATime} from './oneAtATime';
+import {
+  readChangedTopics,
+  readMarkers,
+  readPresent,
+  readSnapshotJson,
+} from './readLive';
+import type {Present} from './readLive';
+
+/** News has connections of its own, so an SOS never waits for markers. */
+export type FeedSources = {markersDb: Db; newsDb: Db; clock: Clock};
+
+const PING_MS = 5 * SECOND_MS;
+/** A stream that cannot be kept up to date ends, so that its console says so. */
+const MAX_UNSERVED_MS = 10 * SECOND_MS;
+const ROWS_PER_FRAME = 8000;
+
+/** Streams that have been told up to the same moment share one reading. */
+const byMoment = (
+  streams: ConsoleStream[],
+  kind: 'markers' | 'news',
+): Map<Moment, ConsoleStream[]> => {
+  const groups = new Map<Moment, ConsoleStream[]>();
+  for (const stream of streams) {
+    const moment = stream.bookmark?.[kind];
+    if (moment) {
+      groups.set(moment, [...(groups.get(moment) ?? []), stream]);
+    }
+  }
+  return groups;
+};
+
+/**
+ * One event's consoles on this process. It keeps no copy of the race: each console is
+ * sent what the database has committed since its bookmark. So a running stream, a
+ * resumed one and one that outlived a break are all served alike.
+ */
+export class Feed {
+  readonly streams = new Set<ConsoleStream>();
+
+  constructor(
+    private readonly eventId: number,
+    private readonly sources: FeedSources,
+  ) {}
+
+  readonly snapshot = oneAtATime(() =>
+    readSnapshotJson(this.sources.markersDb, this.eventId, this.sources.clock),
+  );
+
+  /** Markers, pings, and the snapshot for streams that have just opened. */
+  readonly sendMarkers = oneAtATime(async () => {
+    const {markersDb, clock} = this.sources;
+    const {era, moment, streams} = await this.admit(markersDb, [
+      ...this.streams,
+    ]);
+    for (const [since, group] of byMoment(streams, 'markers')) {
+      const markers = dispatchOf(await this.markerFrames(since));
+      group.forEach(stream => stream.send(markers, {markers: moment}));
+    }
+
+    const opening = streams.filter(stream => !stream.bookmark);
+    if (opening.length > 0) {
+      const snapshot = dispatchOf([frameOf('snapshot', await this.snapshot())]);
+      for (const stream of opening) {
+        stream.bookmark = {era, markers: moment, news: moment};
+        stream.send(snapshot);
+      }
+    }
+
+    const ping = dispatchOf([frameOf('ping', {now: clock.now()})]);
+    for (const stream of streams) {
+      stream.servedAt = performance.now();
+      if (stream.servedAt - stream.pingedAt >= PING_MS) {
+        stream.pingedAt = stream.servedAt;
+        stream.send(ping);
+      }
+    }
+  });
+
+  /** Alerts, and what to read again. */
+  readonly sendNews = oneAtATime(async () => {
+    const opened = [...this.streams].filter(stream => stream.bookmark);
+    const {moment, streams} = await this.admit(this.sources.newsDb, opened);
+    for (const [since, group] of byMoment(streams, 'news')) {
+      const news = dispatchOf(await this.newsFrames(since, moment));
+      group.forEach(stream => stream.send(news, {news: moment}));
+    }
+  });
+
+  dropDeadStreams(): void {
+    for (const stream of this.streams) {
+      if (
+        !stream.isOpen ||
+        performance.now() - stream.servedAt > MAX_UNSERVED_MS
+      ) {
+        stream.end();
+        this.streams.delete(stream);
+      }
+    }
+  }
+
+  /** Comes before every sending, so staff who have lost access get nothing newer. */
+  private async admit(
+    db: Db,
+    asking: ConsoleStream[],
+  ): Promise<Present & {streams: ConsoleStream[]}> {
+    const present = await readPresent(
+      db,
+      this.eventId,
+      asking.map(stream => stream.session),
+      this.sources.clock.now(),
+    );
+    for (const stream of asking) {
+      if (!present.admitted.includes(stream.session)) {
+        stream.end();
+      }
+      if (stream.bookmark?.era !== present.era) {
+        stream.bookmark = null;
+      }
+    }
+    return {...present, streams: asking.filter(stream => stream.isOpen)};
+  }
+
+  private async markerFrames(since: Moment): Promise<Frame[]> {
+    const {markersDb, clock} = this.sources;
+    const changed = await readMarkers(markersDb, this.eventId, clock, since);
+    const frames: Frame[] = [];
+    for await (const rows of inTurns(changed.rows, ROWS_PER_FRAME)) {
+      frames.push(frameOf('markers', {origin: changed.origin, rows}));
+    }
+    return frames;
+  }
+
+  private async newsFrames(since: Moment, upTo: Moment): Promise<Frame[]> {
+    const {newsDb} = this.sources;
+    const [alerts, topics] = await Promise.all([
+      readAlerts(newsDb, eb =>
+        eb('alerts.eventId', '=', this.eventId).and(
+          changedBetween('alerts', since, upTo),
+        ),
+      ),
+      readChangedTopics(newsDb, this.eventId, since, upTo),
+    ]);
+    const sosFirst = alerts
+      .reverse()
+      .sort((a, b) => Number(b.type === 'sos') - Number(a.type === 'sos'));
+    return [
+      ...sosFirst.map(alert => frameOf('alert', alert)),
+      ...topics.map(topic => frameOf('changed', topic)),
+    ];
+  }
+}
