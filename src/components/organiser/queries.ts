@@ -7,6 +7,7 @@ import type {CodeRow} from '../../../core/api/participants';
 import type {StaffMember} from '../../../core/api/staff';
 import {MINUTE_MS, SECOND_MS} from '../../../core/clock';
 import {useStaffQuery} from '../../api/staffQueries';
+import {useStaffApi} from '../../contexts/StaffApiContext';
 
 export const POLL_MS = 5 * SECOND_MS;
 

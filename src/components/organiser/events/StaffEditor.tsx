@@ -6,8 +6,10 @@ import type {StaffEvent} from '../../../../core/api/events';
 import {staffAssignment} from '../../../../core/api/staff';
 import type {StaffAssignment, StaffMember} from '../../../../core/api/staff';
 import {useStaffAction, useStaffQuery} from '../../../api/staffQueries';
+import {usePorts} from '../../../contexts/PortsContext';
 import AppText from '../../AppText';
 import Button from '../../Button';
+import Callout from '../../Callout';
 import Card from '../../Card';
 import ChoiceChips from '../../ChoiceChips';
 import Cluster from '../../Cluster';
@@ -37,10 +39,11 @@ const roles = {
 } as const;
 
 const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
+  const {serverUrl} = usePorts();
   const path = `/events/${event.id}/staff`;
   const staff = useStaffQuery<List<StaffMember>>(path);
   const ownId = useAccount().data?.userId;
-  const form = useForm({
+  const form = useForm<StaffAssignment>({
     resolver: zodResolver(staffAssignment),
     defaultValues: {email: '', role: 'operator'},
   });
@@ -103,6 +106,13 @@ const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
           />
           <AppText variant="caption">{roles[role.value].powers}</AppText>
           <Failure error={adding.error} />
+          {adding.isSuccess && (
+            <Callout
+              tone="good"
+              title={`${adding.variables.email} can sign in now`}
+              detail={`Tell them to open ${serverUrl}, or the Sweepline app.`}
+            />
+          )}
           <Cluster>
             <Button
               icon="plus"
