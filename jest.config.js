@@ -1,4 +1,5 @@
-const esModules = 'flatbush|flatqueue|geoflatbush|encoding-sniffer|@exodus';
+const esModules =
+  'flatbush|flatqueue|kdbush|geokdbush|tinyqueue|encoding-sniffer|@exodus';
 
 module.exports = {
   testTimeout: 60_000,

@@ -2,10 +2,6 @@ import {foldText} from '../../core/foldText';
 
 const NUMBER = '(no|nr|num|number|numero|nummer)';
 const PHONE = `((mobile|cell|handy)(phone)?|(tele)?phone|tel|telefono?|portable|mobil|movil)${NUMBER}?`;
-const EMERGENCY =
-  '(emergency|emerg|ice|incaseofemergency|nextofkin|nok|notfall)';
-const CONTACT = '(contact|kontakt)?(person)?1?';
-const URGENCE = '(d|encasd|de)?(urgence|emergencia)';
 
 /**
  * Whole headers, folded to letters and digits, the surest first. Matching a
@@ -29,15 +25,6 @@ const HEADERS = {
   lastName: [
     '(last|sur|family)name|last|nomdefamille|nachname|familienname|apellidos?|cognome|achternaam',
   ],
-  contactName: [
-    `${EMERGENCY}${CONTACT}(full)?name|nom(du)?contact${URGENCE}`,
-    `${EMERGENCY}${CONTACT}(details|info|name(and)?(${PHONE}|${NUMBER}))?|contacto?${URGENCE}`,
-  ],
-  contactFirstName: [`${EMERGENCY}${CONTACT}(first|fore)name`],
-  contactLastName: [`${EMERGENCY}${CONTACT}(last|sur)name`],
-  contactPhone: [
-    `${EMERGENCY}${CONTACT}(${PHONE}|${NUMBER})|(${PHONE}|${NUMBER})((du|de)?contacto?)?${URGENCE}`,
-  ],
   email: ['(adresse)?e?mail(address|adresse)?|courriel|correo(electronico)?'],
   phone: [
     `(mobile|cell|handy|portable|mobil|movil)(phone)?${NUMBER}?`,
@@ -49,9 +36,12 @@ const HEADERS = {
   ],
 };
 
-export type Field = keyof typeof HEADERS;
+export type Field =
+  | keyof typeof HEADERS
+  | `contact${'Name' | 'FirstName' | 'LastName' | 'Phone'}`;
 
-const WHOSE = '((participant|runner|athlete|rider|competitor|attendee)s?)?';
+const WHOSE =
+  '((participant|runner|athlete|rider|competitor|attendee)s?|your)?';
 
 const PATTERNS = Object.entries(HEADERS).flatMap(([field, spellings]) =>
   spellings.map((spelling, rank) => ({
@@ -70,37 +60,56 @@ export type Column = {
   rank: number;
 };
 
-/** The ways to read a header: whole, and without a section such as "Participant - ". */
-const readingsOf = (header: string): string[] => {
-  const parts = header
-    .replace(/#/g, 'no')
-    .split(/ [-–] |: /)
-    .map(part => foldText(part).replace(/[^a-z0-9()]/g, ''));
-  const whole = parts.join('');
-  const last = parts[parts.length - 1].replace(/\(.*\)/, '');
-  // "Emergency details - Name" is not the runner's name, nor is "Team - Name".
-  if (/emergency|nextofkin|notfall/.test(whole)) {
-    return [
-      whole.replace(/[()]/g, ''),
-      `emergency${last.replace(/^emergency/, '')}`,
-    ];
+type Meaning = Pick<Column, 'field' | 'rank'>;
+
+const EMERGENCY = /emerg|urgence|notfall|next ?of ?kin|\b(ice|nok)\b/;
+const NOT_THE_CONTACT =
+  /relation|\blien\b|beziehung|mail|add?ress|medic|notes?\b|country|city|post ?code|zip|consent/;
+const CONTACT_PHONE = new RegExp(
+  `phone|telefon|number|nummer|\\b(${PHONE}|${NUMBER})\\b`,
+);
+
+/** Entry forms ask for the emergency contact in free words, so here a part decides. */
+const contactMeaning = (words: string): Meaning | undefined => {
+  if (NOT_THE_CONTACT.test(words)) {
+    return undefined;
   }
-  const isAboutRunner =
-    /^(participant|runner|athlete|attendee|personal|entry|registration|race)/.test(
-      whole,
-    );
-  return [whole.replace(/\(.*\)/, ''), ...(isAboutRunner ? [last] : [])];
+  const rank = /2|second|altern|other|home|work/.test(words) ? 1 : 0;
+  if (
+    /(first|fore|given) ?name|prenom|vorname/.test(words) &&
+    !/last|\bnom\b/.test(words)
+  ) {
+    return {field: 'contactFirstName', rank};
+  }
+  if (/(last|sur|family) ?name|nachname/.test(words)) {
+    return {field: 'contactLastName', rank};
+  }
+  const isPhone = CONTACT_PHONE.test(words) && !/name|\bnom/.test(words);
+  return {field: isPhone ? 'contactPhone' : 'contactName', rank};
+};
+
+/** A section such as "Participant - " may go. "Team - Name" is no name of a runner. */
+const RUNNER_SECTION =
+  /^(participant|runner|athlete|attendee|personal|entry|registration)\b.*?( [-–]|:) /;
+
+const meaningOf = (header: string): Meaning | undefined => {
+  const folded = foldText(header).replaceAll('#', ' no');
+  const words = folded.replace(/[^a-z0-9]+/g, ' ');
+  if (EMERGENCY.test(words)) {
+    return contactMeaning(words);
+  }
+  const whole = folded
+    .replace(RUNNER_SECTION, '')
+    .replace(/\(.*\)|[^a-z0-9]/g, '');
+  return PATTERNS.find(({pattern}) => pattern.test(whole));
 };
 
 /** The columns that Sweepline knows. The rest, such as birth dates and medical notes, are never stored. */
 export const recogniseColumns = (headers: string[]): Column[] =>
   headers.flatMap((header, index) => {
-    const readings =
-      header && header.length <= MAX_HEADER_CHARACTERS
-        ? readingsOf(header)
-        : [];
-    const match = PATTERNS.find(({pattern}) =>
-      readings.some(reading => pattern.test(reading)),
-    );
-    return match ? [{index, header, field: match.field, rank: match.rank}] : [];
+    const meaning =
+      header && header.length <= MAX_HEADER_CHARACTERS && meaningOf(header);
+    return meaning
+      ? [{index, header, field: meaning.field, rank: meaning.rank}]
+      : [];
   });

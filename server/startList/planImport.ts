@@ -43,21 +43,17 @@ export const planImport = async (
   list: StartList,
   field: Entered[],
 ): Promise<ImportPlan> => {
-  const byBib = new Map(field.map(entered => [entered.bib, entered]));
-  const byFoldedBib = new Map(
-    field.map(entered => [foldBib(entered.bib), entered]),
-  );
+  const byBib = new Map(field.map(entered => [foldBib(entered.bib), entered]));
   const seen = new Map<string, Entry>();
   const plan: ImportPlan = {additions: [], updates: []};
   const problems: RowProblem[] = [...list.problems];
 
   for await (const slice of inTurns(list.entries, 5000)) {
     for (const entry of slice) {
-      const entered =
-        byBib.get(entry.bib) ?? byFoldedBib.get(foldBib(entry.bib));
-      const identity = entered?.bib ?? foldBib(entry.bib);
-      const twin = seen.get(identity);
-      seen.set(identity, twin ?? entry);
+      const bib = foldBib(entry.bib);
+      const entered = byBib.get(bib);
+      const twin = seen.get(bib);
+      seen.set(bib, twin ?? entry);
 
       const message = twin
         ? `Bib ${entry.bib} is a duplicate: row ${twin.row} has bib ${twin.bib}.`

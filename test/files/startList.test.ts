@@ -31,6 +31,7 @@ test.each([
   `Bib,Firstname,Lastname,Emergency contact,Phone\n${split}`,
   `Participant - Participant No,Participant - First Name,Participant - Last Name,Emergency Details - Name,Emergency Details - Emergency Contact Telephone\n${split}`,
   `Bib,First Name,Last Name,Emergency contact (name),Emergency contact (phone)\n${split}`,
+  `Bib,Your first name,Your last name,Who do we call in an emergency?,Emergency contact's phone number,Emergency contact relationship\n${split},Father`,
   `team_name,Team - Name,Name to print on your bib,Bib,Name,Emergency contact\nA,B,C,${joined}`,
   'Bib,Name,Emergency contact\n="042", "Åsa  Lindé" ,"Per Lindé\n+44 7700 900301",,',
   `Bib,Name,Emergency contact\n${joined.normalize('NFD')}\nBib,Name,Emergency contact`,
