@@ -1,41 +1,18 @@
+import {foldBib, foldText} from '../../core/foldText';
+
 /** What a search compares, worked out once for each person. */
 export type Searchable = {bib: string; bibKey: string; nameKey: string};
 
-/** Letters that Unicode does not split into a plain letter and a mark. */
-const PLAIN_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  đ: 'd',
-  ð: 'd',
-  ł: 'l',
-  ı: 'i',
-  þ: 'th',
-  ς: 'σ',
-};
+/** Nobody hears the apostrophe or the hyphen of a name over a radio. */
+const nameKeyOf = (name: string): string =>
+  foldText(name).replace(/['.,-]/g, '');
 
-const folded = (text: string): string => {
-  const lower = text.toLowerCase();
-  return /^[a-z0-9 ]*$/.test(lower)
-    ? lower
-    : lower
-        .normalize('NFKD')
-        .replace(/[\u0300-\u036f]|['’.,#-]/g, '')
-        .replace(/[ßæœøđðłıþς]/g, letter => PLAIN_LETTERS[letter]);
-};
-
-const bibKeyOf = (bib: string): string =>
-  /^[1-9]\d*$/.test(bib)
-    ? bib
-    : folded(bib)
-        .replace(/\s/g, '')
-        .replace(/(^|\D)0+(?=\d)/g, '$1');
+const bibKeyOf = (bib: string): string => foldBib(bib.replace(/^#/, ''));
 
 export const searchable = (bib: string, name: string): Searchable => ({
   bib,
   bibKey: bibKeyOf(bib),
-  nameKey: folded(name),
+  nameKey: nameKeyOf(name),
 });
 
 /**
@@ -51,7 +28,7 @@ export const searchPeople = <Person extends Searchable>(
   if (bibKey === '') {
     return people;
   }
-  const words = folded(typed).split(/\s+/);
+  const words = nameKeyOf(typed).split(/\s+/);
   const asTyped: Person[] = [];
   const sameBib: Person[] = [];
   const bibBegins: Person[] = [];

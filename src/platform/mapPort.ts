@@ -22,6 +22,8 @@ export type MapPin = LatLon & {
   /** The bib, with the state's word when something is wrong. Absent in a crowd. */
   label?: string;
   selected: boolean;
+  /** Higher is on top. */
+  layer: number;
 };
 
 /** A map only draws. What to draw is decided once, for the phone and the browser. */

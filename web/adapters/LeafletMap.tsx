@@ -1,5 +1,158 @@
-import type {ReactElement} from 'react';
+import L from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import type {CSSProperties, ReactElement} from 'react';
+import type {ConsoleSettings} from '../../core/api/staff';
+import {useStaffQuery} from '../../src/api/staffQueries';
+import type {Bounds, MapPin, MapSurfaceProps} from '../../src/platform/mapPort';
+import {colors, fonts, MIN_TARGET, radii, shadow} from '../../src/theme';
+import './LeafletMap.css';
+import {groundLayer, linesLayer, PANES, signsLayer} from './LeafletMapCourse';
+import {addPins} from './LeafletMapPins';
 
-const LeafletMap = (): ReactElement => <div />;
+type Surface = {
+  map: L.Map;
+  showPins(pins: MapPin[]): void;
+  frame(bounds: Bounds): void;
+};
+
+/** Just above Leaflet's own pane for lines. */
+const FIRST_PANE_Z = 410;
+
+const openSurface = (
+  element: HTMLElement,
+  {
+    onPinPress,
+    onViewportChange,
+  }: Pick<MapSurfaceProps, 'onPinPress' | 'onViewportChange'>,
+): Surface => {
+  const map = L.map(element, {
+    center: [0, 0],
+    zoom: 3,
+    minZoom: 3,
+    maxZoom: 19,
+    zoomSnap: 0.25,
+    zoomControl: false,
+    fadeAnimation: false,
+    trackResize: false,
+  });
+  map.attributionControl.setPrefix(false);
+  L.control.zoom({position: 'bottomright'}).addTo(map);
+  L.control.scale({imperial: false}).addTo(map);
+  Object.values(PANES).forEach((name, index) => {
+    map.createPane(name).style.zIndex = String(FIRST_PANE_Z + index);
+  });
+
+  map.on('moveend', () => {
+    const bounds = map.getBounds();
+    onViewportChange({
+      south: bounds.getSouth(),
+      west: bounds.getWest(),
+      north: bounds.getNorth(),
+      east: bounds.getEast(),
+      width: map.getSize().x,
+      height: map.getSize().y,
+    });
+  });
+
+  // A map on a hidden screen has no size, so what it should frame has to wait.
+  let waiting: Bounds | null = null;
+  const settle = (): void => {
+    if (element.clientWidth === 0 || element.clientHeight === 0) {
+      return;
+    }
+    map.invalidateSize({animate: false});
+    if (waiting) {
+      const {south, west, north, east} = waiting;
+      const edge = Math.min(element.clientWidth, element.clientHeight) / 12;
+      waiting = null;
+      map.fitBounds(L.latLngBounds([south, west], [north, east]), {
+        padding: [edge, edge],
+        animate: false,
+      });
+    }
+  };
+  const sizeWatcher = new ResizeObserver(settle);
+  sizeWatcher.observe(element);
+  map.on('unload', () => sizeWatcher.disconnect());
+
+  return {
+    map,
+    showPins: addPins(map, onPinPress),
+    frame(bounds) {
+      waiting = bounds;
+      settle();
+    },
+  };
+};
+
+const useLayer = <Content,>(
+  surface: Surface | undefined,
+  layerOf: (content: Content) => L.Layer,
+  content: Content,
+): void =>
+  useEffect(() => {
+    const layer = surface && layerOf(content).addTo(surface.map);
+    return () => {
+      layer?.remove();
+    };
+  }, [surface, layerOf, content]);
+
+const LeafletMap = ({
+  lines,
+  signs,
+  pins,
+  focus,
+  onViewportChange,
+  onPinPress,
+}: MapSurfaceProps): ReactElement => {
+  const element = useRef<HTMLDivElement>(null);
+  const [surface, setSurface] = useState<Surface>();
+  const settings = useStaffQuery<ConsoleSettings>('/settings', {
+    staleTime: 'static',
+  });
+  const handlePinPress = useEffectEvent(onPinPress);
+  const handleViewportChange = useEffectEvent(onViewportChange);
+
+  useEffect(() => {
+    const opened = openSurface(element.current!, {
+      onPinPress: id => handlePinPress(id),
+      onViewportChange: viewport => handleViewportChange(viewport),
+    });
+    setSurface(opened);
+    return () => {
+      opened.map.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    if (focus) {
+      surface?.frame(focus);
+    }
+  }, [surface, focus]);
+
+  useLayer(surface, groundLayer, settings.data);
+  useLayer(surface, linesLayer, lines);
+  useLayer(surface, signsLayer, signs);
+  useEffect(() => surface?.showPins(pins), [surface, pins]);
+
+  return <div ref={element} role="region" aria-label="Map" style={themed} />;
+};
+
+/** Hands the theme to LeafletMap.css. */
+const themed = {
+  '--navy': colors.navy,
+  '--white': colors.white,
+  '--ground': colors.row,
+  '--grid': colors.track,
+  '--hero': colors.hero,
+  '--muted': colors.muted,
+  '--semibold': fonts.semibold,
+  '--bold': fonts.bold,
+  '--italic': fonts.italic,
+  '--radius': `${radii.small}px`,
+  '--target': `${MIN_TARGET}px`,
+  '--shadow': shadow.boxShadow,
+} as CSSProperties;
 
 export default LeafletMap;

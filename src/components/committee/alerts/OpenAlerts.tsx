@@ -1,0 +1,98 @@
+import {useMemo, useState} from 'react';
+import type {ReactElement} from 'react';
+import type {StaffEvent} from '../../../../core/api/events';
+import {countText} from '../../../../core/format';
+import {unansweredSilences, unansweredSos} from '../../../live/alertBoard';
+import {alertRows} from '../../../live/alertRows';
+import type {AlertRow, Unfolded} from '../../../live/alertRows';
+import {useField} from '../../../live/useField';
+import {useViewStore} from '../../../live/viewStore';
+import {tones} from '../../../theme';
+import InfoRow from '../../InfoRow';
+import Loading from '../../Loading';
+import EmptyState from '../../organiser/EmptyState';
+import PanelList from '../PanelList';
+import AlertCard from './AlertCard';
+import FoldRow from './FoldRow';
+
+const CLEAR = {
+  urgent: {
+    icon: 'check-circle',
+    title: 'No urgent alerts',
+    text: 'A call for help, or someone who strays or stops, shows here at once.',
+  },
+  stale: {
+    icon: 'check-circle',
+    title: 'No stale alerts',
+    text: 'A phone that sends nothing for 3 minutes shows here.',
+  },
+  lost: {
+    icon: 'question-circle',
+    title: 'Alerts are not getting through',
+    text: 'There were none here when the live feed was lost.',
+  },
+} as const;
+
+type OpenAlertsProps = {event: StaffEvent; tab: 'urgent' | 'stale'};
+
+/** Always for every course: no filter hides an alert. */
+const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
+  const {board, now, status} = useField();
+  const [unfolded, setUnfolded] = useState<Unfolded>(null);
+  const rows = useMemo(
+    () => board && alertRows(board, tab, event, unfolded),
+    [board, tab, event, unfolded],
+  );
+
+  if (!board) {
+    return <Loading what="alerts" />;
+  }
+  const silences = tab === 'urgent' ? unansweredSilences(board).length : 0;
+
+  const renderRow = (row: AlertRow): ReactElement => {
+    switch (row.kind) {
+      case 'alert':
+        return (
+          <AlertCard
+            event={event}
+            alert={row.alert}
+            now={now}
+            overdueSince={row.overdueSince}
+          />
+        );
+      case 'fold':
+        return (
+          <FoldRow
+            title={row.title}
+            detail={row.detail}
+            open={row.open}
+            onPress={() => setUnfolded(row.open ? null : row.opens)}
+          />
+        );
+      case 'clear':
+        return <EmptyState {...CLEAR[status === 'lost' ? 'lost' : tab]} />;
+    }
+  };
+
+  return (
+    <>
+      {silences > 0 && (
+        <InfoRow
+          icon="square"
+          iconColor={tones.quiet.ink}
+          text={`${countText(silences, 'silent runner')} to check`}
+          onPress={() => useViewStore.setState({alertsTab: 'stale'})}
+        />
+      )}
+      <PanelList
+        topKey={unansweredSos(board)[0]?.raisedAt}
+        data={rows}
+        keyExtractor={row => row.key}
+        getItemType={row => row.kind}
+        renderItem={({item}) => renderRow(item)}
+      />
+    </>
+  );
+};
+
+export default OpenAlerts;

@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {
+  Marker,
+  ParticipantDetail,
+} from '../../../../core/api/participants';
+import {raceStatusWords} from '../../../live/words';
+import {colors, space} from '../../../theme';
+import AppText from '../../AppText';
+import Chip from '../../Chip';
+import Cluster from '../../Cluster';
+import StateChips from '../StateChips';
+
+const DISC = 60;
+
+type IdentityProps = {person: ParticipantDetail; marker: Marker};
+
+const Identity = ({person, marker}: IdentityProps): ReactElement => (
+  <View style={styles.identity}>
+    <View
+      accessible
+      role="group"
+      aria-label={`Bib ${person.bib}`}
+      style={styles.disc}>
+      <AppText variant="title" color={colors.white} centred>
+        {person.bib}
+      </AppText>
+    </View>
+    <View style={styles.words}>
+      <AppText role="heading" aria-level={2} variant="title">
+        {person.name}
+      </AppText>
+      <Cluster style={styles.chips}>
+        <StateChips marker={marker} routeStatus={person.routeStatus} />
+        <Chip label={raceStatusWords[person.raceStatus]} tone="info" />
+      </Cluster>
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  identity: {flexDirection: 'row', alignItems: 'center', gap: space.m},
+  disc: {
+    minWidth: DISC,
+    minHeight: DISC,
+    maxWidth: '40%',
+    justifyContent: 'center',
+    paddingHorizontal: space.s,
+    borderRadius: DISC / 2,
+    backgroundColor: colors.navy,
+  },
+  words: {flex: 1, gap: 2},
+  chips: {gap: space.xs},
+});
+
+export default Identity;

@@ -1,0 +1,45 @@
+import {useMemo} from 'react';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {StaffEvent} from '../../../../core/api/events';
+import {useCourseRoutes} from '../../../live/courseQueries';
+import type {Runner} from '../../../live/field';
+import {surroundingsOf} from '../../../live/map/viewport';
+import {useTrail} from '../../../live/participantQueries';
+import {colors, radii} from '../../../theme';
+import RaceMap from '../map/RaceMap';
+
+type TrailMapProps = {event: StaffEvent; runner: Runner; onPress(): void};
+
+/** Where one runner is and how they got there, for a screen with no room for the live map. */
+const TrailMap = ({event, runner, onPress}: TrailMapProps): ReactElement => {
+  const courses = useCourseRoutes(event, runner.courseId);
+  const trail = useTrail(runner);
+  const {fix} = runner;
+  const focus = useMemo(() => fix && surroundingsOf(fix), [fix]);
+  return (
+    <View style={styles.frame}>
+      <RaceMap
+        eventId={event.id}
+        courses={courses}
+        runners={[runner]}
+        selectedId={runner.id}
+        trail={trail}
+        focus={focus}
+        onPinPress={() => onPress()}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: {
+    height: 220,
+    overflow: 'hidden',
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.tabBar,
+  },
+});
+
+export default TrailMap;

@@ -1,0 +1,56 @@
+import type {ReactElement} from 'react';
+import {agoText, routeKmText} from '../../../../core/format';
+import type {Runner} from '../../../live/field';
+import {lowBattery, stoppedMidCourse} from '../../../live/filters';
+import {joinFacts, raceStatusWords} from '../../../live/words';
+import BibRow from '../../BibRow';
+import Chip from '../../Chip';
+import StateChips from '../StateChips';
+import {useOpenParticipant} from '../useOpenParticipant';
+
+type ParticipantRowProps = {
+  runner: Runner;
+  now: number;
+  selected?: boolean;
+  /** Goes before the usual facts. */
+  note?: string;
+};
+
+const ParticipantRow = ({
+  runner,
+  now,
+  selected,
+  note,
+}: ParticipantRowProps): ReactElement => {
+  const openParticipant = useOpenParticipant();
+  const {fix, raceStatus} = runner;
+  const unseen =
+    runner.state === 'registered' ? 'No phone joined' : 'No position yet';
+  return (
+    <BibRow
+      bib={runner.bib}
+      name={runner.name}
+      detail={joinFacts(
+        note,
+        raceStatus !== 'on_course' && raceStatusWords[raceStatus],
+        raceStatus !== 'finished' &&
+          fix &&
+          fix.progressM !== null &&
+          routeKmText(fix.progressM),
+        fix ? agoText(now - fix.at) : unseen,
+      )}
+      selected={selected}
+      onPress={() => openParticipant(runner.id)}>
+      {runner.marker === 'idle' && stoppedMidCourse.includes(runner) ? (
+        <Chip label="Stopped" tone="warn" icon="flag" />
+      ) : (
+        <StateChips marker={runner.marker} routeStatus={runner.routeStatus} />
+      )}
+      {lowBattery.includes(runner) && (
+        <Chip label={`${fix?.battery}%`} tone="warn" icon="battery-1" />
+      )}
+    </BibRow>
+  );
+};
+
+export default ParticipantRow;

@@ -1,0 +1,181 @@
+import {useEffect, useMemo, useRef} from 'react';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {StaffEvent} from '../../../../core/api/events';
+import type {Marker} from '../../../../core/api/participants';
+import {useCourseRoutes} from '../../../live/courseQueries';
+import type {Runner} from '../../../live/field';
+import {everyone, onCourse, withMarker} from '../../../live/filters';
+import {isUrgent} from '../../../live/map/thinCrowd';
+import {useTrail} from '../../../live/participantQueries';
+import {useField} from '../../../live/useField';
+import {
+  centreOn,
+  showList,
+  useCourseId,
+  useViewStore,
+} from '../../../live/viewStore';
+import {markerWords} from '../../../live/words';
+import {colors, radii, shadow, space} from '../../../theme';
+import AppText from '../../AppText';
+import IconButton from '../../IconButton';
+import {useWide} from '../../useWide';
+import CourseFilter from '../CourseFilter';
+import FieldLoading from '../FieldLoading';
+import {useOpenParticipant} from '../useOpenParticipant';
+import RaceMap from './RaceMap';
+import StateCounts from './StateCounts';
+import {useMapFocus} from './useMapFocus';
+
+type MapPanelProps = {event: StaffEvent; selectedId?: string};
+
+/** Why the map shows less than one would expect. */
+const hintFor = (
+  event: StaffEvent,
+  runners: readonly Runner[] | null,
+  filter: Marker | null,
+): string | null => {
+  if (event.erasedAt) {
+    return 'The positions of this event have been erased.';
+  }
+  if (filter) {
+    return `Showing “${markerWords[filter]}” and anyone who needs attention`;
+  }
+  if (!event.courses.some(course => course.route)) {
+    return 'No route yet. An organiser uploads the GPX file under Events.';
+  }
+  return runners?.every(runner => !runner.fix)
+    ? 'Participants appear here once they press START.'
+    : null;
+};
+
+const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
+  const wide = useWide();
+  const openParticipant = useOpenParticipant();
+  const {runners} = useField();
+  const courseId = useCourseId(event);
+  const courses = useCourseRoutes(event, courseId);
+  const filter = useViewStore(state => state.mapFilter);
+  const centredId = useViewStore(state => state.centred?.participantId);
+  const markedId = selectedId ?? centredId;
+  const trail = useTrail(
+    markedId ? runners?.find(({id}) => id === markedId) : undefined,
+  );
+
+  const shown = useMemo(
+    () =>
+      (runners ?? []).filter(
+        runner =>
+          ((courseId ?? runner.courseId) === runner.courseId &&
+            (filter ?? runner.marker) === runner.marker) ||
+          isUrgent(runner.marker) ||
+          runner.id === markedId,
+      ),
+    [runners, courseId, filter, markedId],
+  );
+  const {focus, onViewportChange, showWholeRace} = useMapFocus(courses, shown);
+
+  // Someone chosen on the map is in view already.
+  const pressedId = useRef<string>(null);
+  useEffect(() => {
+    if (selectedId === undefined || selectedId === pressedId.current) {
+      pressedId.current = null;
+      return;
+    }
+    centreOn(selectedId);
+  }, [selectedId]);
+
+  const handlePinPress = (participantId: string): void => {
+    pressedId.current = participantId;
+    openParticipant(participantId);
+  };
+
+  const handleChoose = (mapFilter: Marker | null): void => {
+    useViewStore.setState({mapFilter});
+    if (wide) {
+      showList(mapFilter ? withMarker[mapFilter] : everyone);
+    }
+  };
+
+  const hint = hintFor(event, runners, filter);
+
+  return (
+    <View role="region" aria-label="Live map" style={styles.fill}>
+      <View style={styles.fill}>
+        <RaceMap
+          eventId={event.id}
+          courses={courses}
+          runners={shown}
+          selectedId={markedId}
+          trail={trail}
+          focus={focus}
+          onViewportChange={onViewportChange}
+          onPinPress={handlePinPress}
+        />
+        <View style={styles.overlay}>
+          <View style={styles.choices}>
+            <CourseFilter event={event} />
+            {hint && (
+              <AppText variant="label" style={styles.hint}>
+                {hint}
+              </AppText>
+            )}
+          </View>
+          <IconButton
+            icon="arrows-alt"
+            label="Show the whole course"
+            onPress={showWholeRace}
+          />
+        </View>
+      </View>
+      <View style={[styles.panel, !wide && styles.sheet]}>
+        {runners ? (
+          <StateCounts
+            runners={onCourse(runners, courseId)}
+            chosen={filter}
+            onChoose={handleChoose}
+          />
+        ) : (
+          <FieldLoading eventId={event.id} />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  overlay: {
+    position: 'absolute',
+    top: space.m,
+    left: space.m,
+    right: space.m,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  choices: {flexShrink: 1, gap: space.s, pointerEvents: 'box-none'},
+  hint: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    borderRadius: radii.card,
+    backgroundColor: colors.white,
+    ...shadow,
+  },
+  panel: {
+    padding: 10,
+    borderTopWidth: 1,
+    borderColor: colors.track,
+    backgroundColor: colors.white,
+  },
+  sheet: {
+    marginBottom: space.xs,
+    paddingVertical: space.s,
+    borderBottomWidth: 1,
+  },
+});
+
+export default MapPanel;

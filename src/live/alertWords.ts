@@ -1,0 +1,43 @@
+import type {Alert} from '../../core/api/alerts';
+import type {RaceEvent} from '../../core/api/events';
+import {
+  agoText,
+  coordinatesText,
+  eventTimeText,
+  lengthText,
+  routeKmText,
+} from '../../core/format';
+import {courseText, joinFacts} from './words';
+
+/** Where the runner was when the alert was raised, and how old that fix is now. */
+export const alertPlaceLines = (
+  alert: Alert,
+  event: RaceEvent,
+  now: number,
+): string[] => {
+  const {lat, lon, accuracyM, progressM, positionAt} = alert;
+  if (lat === null || lon === null) {
+    return [event.erasedAt ? 'Position erased' : 'Position unknown'];
+  }
+  return [
+    joinFacts(
+      courseText(event, alert.courseId),
+      progressM !== null && routeKmText(progressM),
+      positionAt && `fix ${agoText(now - Date.parse(positionAt))}`,
+    ),
+    joinFacts(
+      coordinatesText({lat, lon}),
+      accuracyM !== null && `±${lengthText(accuracyM)}`,
+    ),
+  ].filter(Boolean);
+};
+
+export const resolutionLines = (alert: Alert, event: RaceEvent): string[] => {
+  const {acknowledgedAt, resolvedAt, resolvedByEmail} = alert;
+  return [
+    acknowledgedAt &&
+      `Acknowledged by ${alert.acknowledgedByEmail} at ${eventTimeText(event, acknowledgedAt)}`,
+    resolvedAt &&
+      `${resolvedByEmail ? `Resolved by ${resolvedByEmail}` : 'Cleared by itself'} at ${eventTimeText(event, resolvedAt)}`,
+  ].filter(line => line !== null);
+};

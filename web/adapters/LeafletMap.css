@@ -1,0 +1,127 @@
+.leaflet-container {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  background: var(--ground);
+  font: 13px/18px var(--semibold);
+}
+
+.map-grid .leaflet-tile {
+  box-sizing: border-box;
+  border: solid color-mix(in srgb, var(--grid) 45%, transparent);
+  border-width: 1px 0 0 1px;
+}
+
+.map-sheet {
+  position: absolute;
+  pointer-events: none;
+}
+
+.map-pin span,
+.map-sign span,
+.map-sign::before {
+  position: absolute;
+  box-sizing: border-box;
+  white-space: nowrap;
+}
+
+.map-pin span {
+  translate: 0 -50%;
+  padding: 0 5px;
+  border: 1px solid;
+  border-radius: var(--radius);
+  font-family: var(--bold);
+}
+
+.map-pin:focus-visible span {
+  outline: 3px solid var(--navy);
+}
+
+.map-sign span,
+.map-sign::before {
+  translate: -50% -50%;
+}
+
+.map-arrow span {
+  width: 16px;
+  height: 15px;
+  background: var(--navy);
+  clip-path: polygon(50% 0, 100% 100%, 50% 72%, 0 100%);
+}
+
+.map-kilometre span {
+  min-width: 21px;
+  padding: 0 3px;
+  border: 1.5px solid var(--navy);
+  border-radius: var(--radius);
+  background: var(--white);
+  color: var(--navy);
+  font-family: var(--bold);
+  line-height: 16px;
+  text-align: center;
+}
+
+/* These mark their spot with a dot, and carry their name above it. */
+:is(.map-start, .map-finish, .map-waypoint, .map-place)::before {
+  content: '';
+  width: 12px;
+  height: 12px;
+  border: 2px solid var(--white);
+  border-radius: 50%;
+  background: var(--hero);
+}
+
+:is(.map-start, .map-finish, .map-waypoint) span {
+  top: -20px;
+  padding: 1px 7px;
+  border-radius: var(--radius);
+  box-shadow: var(--shadow);
+  background: var(--navy);
+  color: var(--white);
+}
+
+.map-waypoint span {
+  background: var(--white);
+  color: var(--hero);
+}
+
+.map-place::before {
+  width: 9px;
+  height: 9px;
+  background: var(--muted);
+}
+
+.map-place span {
+  top: -14px;
+  color: var(--muted);
+  font: 14px/18px var(--italic);
+  paint-order: stroke;
+  -webkit-text-stroke: 3px var(--ground);
+}
+
+.leaflet-container .leaflet-control-zoom {
+  display: grid;
+  gap: 8px;
+  margin: 0 12px 12px 0;
+  border: 0;
+  box-shadow: none;
+}
+
+.leaflet-container .leaflet-control-zoom a[role='button'] {
+  width: var(--target);
+  height: var(--target);
+  border: 0;
+  border-radius: 50%;
+  box-shadow: var(--shadow);
+  font: 26px/var(--target) var(--bold);
+}
+
+.leaflet-control-zoom a:not(.leaflet-disabled) {
+  color: var(--navy);
+}
+
+.leaflet-container .leaflet-control-scale-line {
+  border-color: var(--navy);
+  color: var(--navy);
+  text-shadow: none;
+}
