@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+import logo from '../../../src/assets/logo.svg';
+import {WIDE_FROM} from '../../../src/theme';
+import Scaled from '../Scaled';
+import type {Size} from '../Scaled';
+import {consoleFrame, mapPath} from './consoleFrame';
+
+type ConsolePaneProps = {eventId: string};
+
+const ROOMY = {width: WIDE_FROM + 180, height: 660};
+const SMALLEST_READABLE = 0.7;
+
+/** Shrinks the console into its wide layout, where that leaves it readable. */
+const scaleFor = ({width, height}: Size): number =>
+  width / WIDE_FROM <= SMALLEST_READABLE
+    ? 1
+    : Math.max(
+        SMALLEST_READABLE,
+        Math.min(1, width / ROOMY.width, height / ROOMY.height),
+      );
+
+const ConsolePane = ({eventId}: ConsolePaneProps): ReactElement => (
+  <section className="pane console" data-pane="console">
+    <header>
+      <img src={logo} alt="" width={24} height={24} />
+      <h1>Sweepline</h1>
+      <span>The committee’s console</span>
+      <a
+        href={mapPath(eventId)}
+        target="_blank"
+        aria-label="Open alone: the console">
+        Open alone
+      </a>
+    </header>
+    <Scaled scaleFor={scaleFor}>
+      <iframe ref={consoleFrame} title="Console" src={mapPath(eventId)} />
+    </Scaled>
+  </section>
+);
+
+export default ConsolePane;
