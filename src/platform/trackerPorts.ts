@@ -24,7 +24,8 @@ export type SettingsPage =
   | 'location'
   | 'notifications'
   | 'battery_saver'
-  | 'battery_optimisation';
+  | 'battery_optimisation'
+  | 'power_manager';
 
 export interface Permissions {
   /** Never prompts, so it is safe in the background. */
@@ -37,7 +38,10 @@ export interface Permissions {
 
 /** Keeps the app alive in a pocket and ticks every 5 s. It holds no rule. */
 export interface BackgroundService {
-  /** Calling it while running only moves the deadline, which is by the phone's own clock. */
+  /**
+   * Rejects when the system refuses. Calling it while running only moves the deadline,
+   * which is by the phone's own clock.
+   */
   start(stopAtMs: number): Promise<void>;
   stop(): Promise<void>;
   onTick(listener: () => void): Unsubscribe;

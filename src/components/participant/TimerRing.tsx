@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {HOUR_MS, MINUTE_MS} from '../../../core/clock';
+import {spanText} from '../../../core/format';
+import {colors} from '../../theme';
+import AppText from '../AppText';
+import Ring from './Ring';
+import {useDialSize} from './useDialSize';
+
+type TimerRingProps = {elapsedMs: number; bib: string};
+
+/** The hours run past 24, as an ultra does. */
+const stopwatchText = (ms: number): string =>
+  `${Math.floor(ms / HOUR_MS)}:${new Date(ms).toISOString().slice(14, 19)}`;
+
+const TimerRing = ({elapsedMs, bib}: TimerRingProps): ReactElement => {
+  const ms = Math.max(0, elapsedMs);
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={`Elapsed time: ${spanText(ms)}`}
+      style={styles.timer}>
+      <Ring
+        size={useDialSize()}
+        stroke={10}
+        color={colors.navy}
+        share={(ms % MINUTE_MS) / MINUTE_MS}>
+        <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+          Elapsed
+        </AppText>
+        <AppText variant="figure" maxFontSizeMultiplier={1}>
+          {stopwatchText(ms)}
+        </AppText>
+        <AppText
+          variant="strong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.bib}>
+          Bib {bib}
+        </AppText>
+      </Ring>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  timer: {alignSelf: 'center'},
+  bib: {maxWidth: '65%'},
+});
+
+export default TimerRing;
