@@ -87,8 +87,13 @@ export const createServer = async (
 
   guardRoutes(app, foundation);
   describeApi(app, settings.publicUrl);
-  for (const feature of features) {
-    app.register(feature, context);
+  try {
+    for (const feature of features) {
+      await app.register(feature, context);
+    }
+  } catch (error) {
+    await app.close();
+    throw error;
   }
   return app;
 };

@@ -125,9 +125,11 @@ export const codeMailProgress = z.object({
   unsent: z.number(),
   queued: z.number(),
   sent: z.number(),
+  failed: z.number(),
   noAddress: z.number(),
   /** Why queued mail is held up. The server keeps trying. */
   delay: z.string().nullable(),
+  /** The first thousand of `failed`. */
   failures: z.array(
     z.object({
       participantId: id,

@@ -35,6 +35,7 @@ export const readCodeMailProgress = async (
       count(*) filter (where p.email <> '' and m.id is null) as unsent,
       count(*) filter (where m.state = 'queued') as queued,
       count(*) filter (where m.state = 'sent') as sent,
+      count(*) filter (where m.state = 'failed') as failed,
       count(*) filter (where p.email = '') as no_address,
       max(m.failure) filter (where m.state = 'queued') as delay,
       coalesce(to_json((array_agg(json_build_object(

@@ -1,4 +1,5 @@
 import type {FastifyReply} from 'fastify';
+import {sendJson} from './jsonInTurns';
 
 const PAGE_ROWS = 1500;
 
@@ -26,7 +27,5 @@ export const sendLongList = async <Row extends {id: number}, Item>(
         : await readPage({afterId: rows[PAGE_ROWS - 1].id, limit: PAGE_ROWS});
   }
   parts.push(Buffer.from(']}'));
-  await reply
-    .type('application/json; charset=utf-8')
-    .send(Buffer.concat(parts));
+  await sendJson(reply, Buffer.concat(parts));
 };

@@ -1,8 +1,7 @@
 /** @jsxRuntime automatic @jsxImportSource react */
 import type {ReactElement} from 'react';
 import {brand} from './brand';
-import Page from './Page';
-import Wordmark from './Wordmark';
+import PublicPage from './PublicPage';
 
 /** A browser never sends the fragment, so the code reaches no server or proxy log. */
 export const joinLink = (publicUrl: string, code: string): string =>
@@ -23,56 +22,48 @@ showCode();
 `;
 
 const JoinPage = (): ReactElement => (
-  <Page title="Join your race · Sweepline" css={css}>
-    <main>
-      <Wordmark />
-      <h1>Join your race</h1>
-      <section className="tile">
-        <div id="with-code" hidden>
-          <p>Your code</p>
-          <p id="code" className="code" />
-        </div>
-        <p id="without-code">
-          Your code is in the organiser’s mail, or on your card.
-        </p>
-        <a id="open" href="sweepline://join">
-          Open Sweepline
-        </a>
-      </section>
-      <ol>
-        <li>
-          <b>Install Sweepline</b> on the phone that you will carry. Your
-          organiser says where to get it.
-        </li>
-        <li>
-          <b>Press Open Sweepline</b> on that phone, or type the code into the
-          app.
-        </li>
-        <li>
-          <b>Allow location all the time,</b> so that tracking goes on in your
-          pocket.
-        </li>
-        <li>
-          <b>Press START TRACKING</b> just before the race begins.
-        </li>
-      </ol>
-      <p className="small">
-        The code works on one phone, so keep it to yourself. Only the race
-        committee sees your position.
+  <PublicPage heading="Join your race" css={css}>
+    <section>
+      <div id="with-code" hidden>
+        <p>Your code</p>
+        <p id="code" className="code" />
+      </div>
+      <p id="without-code">
+        Your code is in the organiser’s mail, or on your card.
       </p>
-    </main>
+      <a id="open" href="sweepline://join">
+        Open Sweepline
+      </a>
+    </section>
+    <ol>
+      <li>
+        <b>Install Sweepline</b> on the phone that you will carry. Your
+        organiser says where to get it.
+      </li>
+      <li>
+        <b>Press Open Sweepline</b> on that phone, or type the code into the
+        app.
+      </li>
+      <li>
+        <b>Allow location all the time,</b> so that tracking goes on in your
+        pocket.
+      </li>
+      <li>
+        <b>Press START TRACKING</b> just before the race begins.
+      </li>
+    </ol>
+    <p className="small">
+      The code works on one phone, so keep it to yourself. Only the race
+      committee sees your position.
+    </p>
     <script src="join.js" />
-  </Page>
+  </PublicPage>
 );
 
 export default JoinPage;
 
 const css = `
-  body { min-height: 100vh; background: linear-gradient(135deg, #fff, ${brand.sky}); }
-  main { display: grid; gap: 1rem; max-width: 28rem; margin: auto; padding: 1.5rem 1.25rem; }
-  .wordmark { font-size: 1.25rem; }
-  h1 { font-size: 1.9rem; line-height: 1.2; color: #000; }
-  .tile { padding: 1.25rem; border-radius: 15px; background: #fff; text-align: center; box-shadow: 0 2px 8px #133e871f; }
+  section { text-align: center; }
   .code { font-size: 2.1rem; user-select: all; -webkit-user-select: all; }
   a { display: block; margin-top: .9rem; padding: .8rem; border-radius: 10px; background: ${brand.navy}; color: #fff; font-size: 1.125rem; font-weight: 700; text-decoration: none; }
   a:active { opacity: .8; }

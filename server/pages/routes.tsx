@@ -5,6 +5,7 @@ import type {Feature} from '../context';
 import {htmlDocument} from './brand';
 import JoinPage, {JOIN_SCRIPT} from './JoinPage';
 import {HTML, securePages} from './pageHeaders';
+import PrivacyPage from './PrivacyPage';
 
 const PAGE = {config: anyone, schema: {hide: true}};
 /** Vite names each asset after its content. */
@@ -13,8 +14,13 @@ const FOR_EVER = {maxAge: '1y', immutable: true};
 export const pageRoutes: Feature = async (app, {settings, consoleDir}) => {
   await securePages(app, settings);
 
-  const joinPage = htmlDocument(<JoinPage />);
-  app.get('/join', PAGE, (_request, reply) => reply.type(HTML).send(joinPage));
+  const pages = {
+    '/join': htmlDocument(<JoinPage />),
+    '/privacy': htmlDocument(<PrivacyPage contact={settings.mailFrom} />),
+  };
+  for (const [path, html] of Object.entries(pages)) {
+    app.get(path, PAGE, (_request, reply) => reply.type(HTML).send(html));
+  }
   app.get('/join.js', PAGE, (_request, reply) =>
     reply.type('text/javascript; charset=utf-8').send(JOIN_SCRIPT),
   );

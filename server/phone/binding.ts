@@ -15,6 +15,7 @@ import {ApiError, conflict} from '../http/errors';
 import {writeLog} from '../incidentLog/writeLog';
 import {lockParticipant} from '../participants/readParticipants';
 import type {EntryRow} from '../participants/readParticipants';
+import {eventClosed} from '../tracking/eventClosed';
 import {runnerStateOf} from '../tracking/runnerRows';
 
 type Phone = Pick<FastifyRequest, 'participant' | 'tokenHash'>;
@@ -96,7 +97,7 @@ export const startOrStop = (
     }
     const event = await readEvent(trx, eventId);
     if (event.status === 'closed') {
-      throw new ApiError(403, 'ended', 'Event has ended');
+      throw eventClosed();
     }
     if (startWindow(raceWindowOf(event), clock.now()) === 'too_early') {
       throw conflict('too_early', 'Tracking opens an hour before the start.');

@@ -31,8 +31,6 @@ export type TestServer = {
   mailer: RecordingMailer;
   push: RecordingPush;
   logLines: string[];
-  /** Each route, as "GET /events/:id". */
-  routes: string[];
   client(token?: string, headers?: Record<string, string>): TestClient;
   close(): Promise<void>;
 };
@@ -58,7 +56,6 @@ export const startTestServer = async (
   const mailer = new RecordingMailer();
   const push = new RecordingPush();
   const logLines: string[] = [];
-  const routes: string[] = [];
   const app = await createServer({
     settings: readSettings({
       ...TEST_ENVIRONMENT,
@@ -77,22 +74,12 @@ export const startTestServer = async (
         }
       },
     },
-  });
-  app.addHook('onRoute', ({method, url}) => {
-    routes.push(...[method].flat().map(name => `${name} ${url}`));
-  });
-  const db = openDatabase(openPool(database.url, 2));
-  const close = async (): Promise<void> => {
-    await app.close();
-    await db.destroy();
+  }).catch(async error => {
     await database.drop();
-  };
-  const url = await app
-    .listen({host: '127.0.0.1', port: 0})
-    .catch(async error => {
-      await close();
-      throw error;
-    });
+    throw error;
+  });
+  const url = await app.listen({host: '127.0.0.1', port: 0});
+  const db = openDatabase(openPool(database.url, 2));
   return {
     url,
     databaseUrl: database.url,
@@ -101,8 +88,11 @@ export const startTestServer = async (
     mailer,
     push,
     logLines,
-    routes,
     client: (token, headers) => createTestClient(url, token, headers),
-    close,
+    close: async () => {
+      await app.close();
+      await db.destroy();
+      await database.drop();
+    },
   };
 };
