@@ -3,7 +3,7 @@ import {SMTPServer} from 'smtp-server';
 import {DAY_MS, SECOND_MS} from '../../core/clock';
 import {createSmtpMailer} from '../../server/mail/smtpMailer';
 import {addEntrant, createRace, signIn} from '../support/builders';
-import {eventually} from '../support/eventually';
+import {waitUntil} from '../support/waitUntil';
 import {RecordingMailer} from '../support/recordingMailer';
 import {ok} from '../support/testClient';
 import {ORGANISER, startTestServer} from '../support/testServer';
@@ -68,10 +68,10 @@ const mailing = (method, body) =>
       [method](`/events/${race.event.id}/codes/send`, body),
   );
 const progressReaches = wanted =>
-  eventually(async () => expect(await mailing('get')).toMatchObject(wanted));
+  waitUntil(async () => expect(await mailing('get')).toMatchObject(wanted));
 const mailsTo = address => inbox.sent.filter(({to}) => to === address);
 const asTimePasses = check =>
-  eventually(() => {
+  waitUntil(() => {
     server.clock.advance(SECOND_MS / 4);
     return check();
   });
@@ -155,7 +155,7 @@ test('urgent mail does not wait behind code mail', async () => {
     await addEntrant(race, {email: `slow${count}@example.org`});
   }
   await mailing('post');
-  await eventually(() => expect(slowMailsSeen).toBeGreaterThan(0));
+  await waitUntil(() => expect(slowMailsSeen).toBeGreaterThan(0));
   await signIn(server);
   expect(await mailing('get')).toMatchObject({queued: 10});
   release();

@@ -6,7 +6,7 @@ import {
   mailedSignInCode,
   signIn,
 } from '../support/builders';
-import {eventually} from '../support/eventually';
+import {waitUntil} from '../support/waitUntil';
 import {serverForFile} from '../support/serverForFile';
 import {ok} from '../support/testClient';
 import {ORGANISER} from '../support/testServer';
@@ -145,7 +145,7 @@ describe('a session', () => {
       tokenHash.toString('base64url'),
     ]);
     expect(stored).not.toContain(token);
-    await eventually(async () =>
+    await waitUntil(async () =>
       expect(
         await server.db.selectFrom('mailOutbox').selectAll().execute(),
       ).toEqual([]),

@@ -1,5 +1,5 @@
 import type {Mail, Mailer} from '../../server/mail/mailer';
-import {eventually} from './eventually';
+import {waitUntil} from './waitUntil';
 
 export class RecordingMailer implements Mailer {
   readonly sent: Mail[] = [];
@@ -17,7 +17,7 @@ export class RecordingMailer implements Mailer {
 
   /** Waits for the oldest such mail that no earlier call has returned. */
   take(to: string, subject = /./): Promise<Mail> {
-    return eventually(() => {
+    return waitUntil(() => {
       const found = this.sent.find(
         mail =>
           mail.to === to && subject.test(mail.subject) && !this.taken.has(mail),
