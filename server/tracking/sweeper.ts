@@ -85,26 +85,35 @@ const lockDueRunners = async (trx: Db, now: number): Promise<number[]> => {
   return rows.map(({id}) => id);
 };
 
-/** Applies the rules that depend on time alone. Any number of processes may do so. */
-export const startSweeper = ({db, clock, jobs, tracking}: Context): void => {
-  let watchedAt = -Infinity;
+/**
+ * Applies the time-based rules to one batch of runners, and resolves to whether more
+ * are due. Any number of processes may run it concurrently.
+ */
+export const sweepDueRunners = async (
+  {db, clock, tracking}: Pick<Context, 'db' | 'clock' | 'tracking'>,
+  {checkForOutage}: {checkForOutage: boolean},
+): Promise<boolean> => {
+  const now = clock.now();
+  const listeningSince = await keepWatch(db, now, checkForOutage);
+  await startDrafts(db, now);
+  return db.transaction().execute(async trx => {
+    const ids = await lockDueRunners(trx, now);
+    await tracking.passTime(trx, ids, listeningSince);
+    return ids.length === RUNNERS_AT_ONCE;
+  });
+};
 
-  const sweep = async (): Promise<boolean> => {
-    const wasAway = performance.now() - watchedAt > OUTAGE_MS;
-    // It stays so if the database fails, and the next sweep knows that it was away.
-    watchedAt = -Infinity;
-    const askedAt = performance.now();
-    const now = clock.now();
-    const listeningSince = await keepWatch(db, now, wasAway);
-    watchedAt = askedAt;
-
-    await startDrafts(db, now);
-    return db.transaction().execute(async trx => {
-      const ids = await lockDueRunners(trx, now);
-      await tracking.passTime(trx, ids, listeningSince);
-      return ids.length === RUNNERS_AT_ONCE;
-    });
-  };
-
-  jobs.every('sweeper', SWEEP_MS, sweep).wake();
+export const startSweeper = (context: Context): void => {
+  let lastSuccessAt = -Infinity;
+  context.jobs
+    .every('sweeper', SWEEP_MS, async () => {
+      const startedAt = performance.now();
+      const checkForOutage = startedAt - lastSuccessAt > OUTAGE_MS;
+      // Stays reset if the sweep throws, so that the next one checks for an outage.
+      lastSuccessAt = -Infinity;
+      const hasMore = await sweepDueRunners(context, {checkForOutage});
+      lastSuccessAt = startedAt;
+      return hasMore;
+    })
+    .wake();
 };

@@ -79,7 +79,9 @@ const runnersWithState = async (
   return rows.map(({id}) => id);
 };
 
-export const createTracking = ({clock}: Foundation): Tracking => {
+export const createTracking = ({
+  clock,
+}: Pick<Foundation, 'clock'>): Tracking => {
   const readRaces = createRaceReader();
 
   const applyToFew = async (
