@@ -30,7 +30,11 @@ type System = {
 
 const NO_ACCESS: LocationAccess = {location: 'denied', precise: false};
 
-const android = ({library, notifee, linking}: PermissionParts): System => {
+const createAndroidSystem = ({
+  library,
+  notifee,
+  linking,
+}: PermissionParts): System => {
   const {
     ACCESS_FINE_LOCATION: fine,
     ACCESS_COARSE_LOCATION: coarse,
@@ -56,11 +60,18 @@ const android = ({library, notifee, linking}: PermissionParts): System => {
       battery_saver: () =>
         linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS'),
       battery_optimisation: () => notifee.openBatteryOptimizationSettings(),
+      power_manager: async () => {
+        // `openPowerManagerSettings` is a silent no-op when `activity` is null.
+        const {activity} = await notifee.getPowerManagerInfo();
+        return activity
+          ? notifee.openPowerManagerSettings()
+          : library.openSettings('application');
+      },
     },
   };
 };
 
-const ios = ({library}: PermissionParts): System => {
+const createIosSystem = ({library}: PermissionParts): System => {
   const {LOCATION_WHEN_IN_USE, LOCATION_ALWAYS} = library.PERMISSIONS.IOS;
   return {
     async checkLocation() {
@@ -87,7 +98,8 @@ const ios = ({library}: PermissionParts): System => {
 
 export const createPermissions = (parts: PermissionParts): Permissions => {
   const {os, library, notifee, keeper} = parts;
-  const system = {android, ios}[os](parts);
+  const system =
+    os === 'android' ? createAndroidSystem(parts) : createIosSystem(parts);
   return {
     async check() {
       const [access, status, notifications, batteryOptimised] =

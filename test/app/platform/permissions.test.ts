@@ -8,7 +8,7 @@ describe('Android', () => {
   const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';
   const BACKGROUND = 'android.permission.ACCESS_BACKGROUND_LOCATION';
 
-  const setUp = (
+  const createFixture = (
     fine = 'granted',
     coarse = 'granted',
     background = 'granted',
@@ -20,6 +20,8 @@ describe('Android', () => {
       notifee: {
         isBatteryOptimizationEnabled: async () => true,
         openBatteryOptimizationSettings: jest.fn(async () => {}),
+        getPowerManagerInfo: jest.fn(async () => ({activity: null})),
+        openPowerManagerSettings: jest.fn(async () => {}),
       },
       library: {
         PERMISSIONS,
@@ -47,13 +49,13 @@ describe('Android', () => {
   ])(
     'fine %s, coarse %s and background %s read as %s',
     async (fine, coarse, background, location, precise) => {
-      const {permissions} = setUp(fine, coarse, background);
+      const {permissions} = createFixture(fine, coarse, background);
       expect(await permissions.check()).toMatchObject({location, precise});
     },
   );
 
   test('a check reads the switches and never prompts', async () => {
-    const {permissions, keeper, library} = setUp();
+    const {permissions, keeper, library} = createFixture();
     Object.assign(keeper.status, {locationOn: false, batterySaver: true});
     expect(await permissions.check()).toMatchObject({
       locationOn: false,
@@ -66,7 +68,7 @@ describe('Android', () => {
   });
 
   test('fine and coarse are asked for together, and background alone', async () => {
-    const {permissions, library} = setUp();
+    const {permissions, library} = createFixture();
     await permissions.askWhileUsing();
     await permissions.askAlways();
     expect(library.requestMultiple.mock.calls).toEqual([[[FINE, COARSE]]]);
@@ -74,7 +76,7 @@ describe('Android', () => {
   });
 
   test("a fault opens its own settings page, or the app's where the phone has none", async () => {
-    const {permissions, library, linking, notifee} = setUp();
+    const {permissions, library, linking, notifee} = createFixture();
     await permissions.openSettings('location');
     await permissions.openSettings('battery_optimisation');
     expect(linking.sendIntent).toHaveBeenCalledWith(
@@ -89,6 +91,21 @@ describe('Android', () => {
       ['application'],
       ['notifications'],
     ]);
+  });
+
+  test('power_manager opens the vendor activity when one exists', async () => {
+    const {permissions, notifee} = createFixture();
+    notifee.getPowerManagerInfo.mockResolvedValue({
+      activity: 'BatteryActivity',
+    });
+    await permissions.openSettings('power_manager');
+    expect(notifee.openPowerManagerSettings).toHaveBeenCalledTimes(1);
+  });
+
+  test('power_manager opens the application settings when no vendor activity exists', async () => {
+    const {permissions, library} = createFixture();
+    await permissions.openSettings('power_manager');
+    expect(library.openSettings.mock.calls).toEqual([['application']]);
   });
 });
 
