@@ -13,6 +13,12 @@ export type Runner = RosterEntry &
     updatedAt: number;
   };
 
+/** Such a runner's marker is `idle`, so that a finisher who drives away is not drawn as off route. */
+const isAccountedFor = ({raceStatus}: Runner): boolean =>
+  raceStatus === 'finished' ||
+  raceStatus === 'withdrawn' ||
+  raceStatus === 'did_not_start';
+
 const blankRunner = (id: string): Runner => ({
   id,
   bib: '',
@@ -55,24 +61,26 @@ export class Field {
     }
   }
 
-  /** Everyone, with their markers as of `now`. Null until there is a roster. */
-  runnersAt(
+  /** Returns all runners in bib order, with their markers as of `now`, or null before the first roster. */
+  getRunners(
     now: number,
     alerts: readonly Alert[],
     feedLost: boolean,
   ): Runner[] | null {
-    const callingForHelp = new Set(
+    const sosParticipantIds = new Set(
       alerts
         .filter(alert => alert.type === 'sos')
         .map(alert => alert.participantId),
     );
     return (
       this.inBibOrder?.map(runner => {
-        // With no server to vouch for a phone, only its last fix does.
+        // While `feedLost`, staleness counts from the time of the last fix.
         const heardAt =
           feedLost && runner.fix ? runner.fix.at : runner.updatedAt;
         runner.stale ||= runner.state === 'tracking' && now >= staleAt(heardAt);
-        runner.marker = markerOf(runner, callingForHelp.has(runner.id));
+        const hasSos = sosParticipantIds.has(runner.id);
+        runner.marker =
+          isAccountedFor(runner) && !hasSos ? 'idle' : markerOf(runner, hasSos);
         return runner;
       }) ?? null
     );

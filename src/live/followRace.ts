@@ -86,7 +86,7 @@ export const followRace = ({
       alarm.sound('alert');
     }
     const feedLost = before.status === 'lost';
-    const runners = field.runnersAt(now, book.newestFirst(), feedLost);
+    const runners = field.getRunners(now, book.newestFirst(), feedLost);
     useFieldStore.setState({now, heardAt, runners, board, alarms});
   };
 

@@ -8,7 +8,7 @@ export const markerWords: Record<Marker, string> = {
   not_moving: 'Not moving',
   stale: 'Stale',
   active: 'Active',
-  idle: 'Not tracking',
+  idle: 'Inactive',
 };
 
 export const raceStatusWords: Record<RaceStatus, string> = {

@@ -21,6 +21,7 @@ export type MapPin = LatLon & {
   marker: Marker;
   /** The bib, with the state's word when something is wrong. Absent in a crowd. */
   label?: string;
+  labelSide: 'left' | 'right';
   selected: boolean;
   /** Higher is on top. */
   layer: number;

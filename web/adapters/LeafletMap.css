@@ -107,6 +107,13 @@
   box-shadow: none;
 }
 
+/* On a phone they would cover runners, and a pinch or a double tap zooms. */
+@media (width < 600px) {
+  .leaflet-container .leaflet-control-zoom {
+    display: none;
+  }
+}
+
 .leaflet-container .leaflet-control-zoom a[role='button'] {
   width: var(--target);
   height: var(--target);

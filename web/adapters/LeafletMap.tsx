@@ -1,7 +1,7 @@
 import L from 'leaflet';
 import 'leaflet/dist/leaflet.css';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import type {CSSProperties, ReactElement} from 'react';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import type {CSSProperties, ReactElement, RefObject} from 'react';
 import type {ConsoleSettings} from '../../core/api/staff';
 import {useStaffQuery} from '../../src/api/staffQueries';
 import type {Bounds, MapPin, MapSurfaceProps} from '../../src/platform/mapPort';
@@ -87,16 +87,16 @@ const openSurface = (
 };
 
 const useLayer = <Content,>(
-  surface: Surface | undefined,
-  layerOf: (content: Content) => L.Layer,
+  surface: RefObject<Surface | null>,
+  createLayer: (content: Content) => L.Layer,
   content: Content,
 ): void =>
   useEffect(() => {
-    const layer = surface && layerOf(content).addTo(surface.map);
+    const layer = createLayer(content).addTo(surface.current!.map);
     return () => {
-      layer?.remove();
+      layer.remove();
     };
-  }, [surface, layerOf, content]);
+  }, [surface, createLayer, content]);
 
 const LeafletMap = ({
   lines,
@@ -107,7 +107,7 @@ const LeafletMap = ({
   onPinPress,
 }: MapSurfaceProps): ReactElement => {
   const element = useRef<HTMLDivElement>(null);
-  const [surface, setSurface] = useState<Surface>();
+  const surface = useRef<Surface>(null);
   const settings = useStaffQuery<ConsoleSettings>('/settings', {
     staleTime: 'static',
   });
@@ -119,7 +119,7 @@ const LeafletMap = ({
       onPinPress: id => handlePinPress(id),
       onViewportChange: viewport => handleViewportChange(viewport),
     });
-    setSurface(opened);
+    surface.current = opened;
     return () => {
       opened.map.remove();
     };
@@ -127,14 +127,14 @@ const LeafletMap = ({
 
   useEffect(() => {
     if (focus) {
-      surface?.frame(focus);
+      surface.current!.frame(focus);
     }
-  }, [surface, focus]);
+  }, [focus]);
 
   useLayer(surface, groundLayer, settings.data);
   useLayer(surface, linesLayer, lines);
   useLayer(surface, signsLayer, signs);
-  useEffect(() => surface?.showPins(pins), [surface, pins]);
+  useEffect(() => surface.current!.showPins(pins), [pins]);
 
   return <div ref={element} role="region" aria-label="Map" style={themed} />;
 };

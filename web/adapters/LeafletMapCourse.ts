@@ -65,7 +65,7 @@ export const signsLayer = (signs: MapSign[]): L.Layer =>
       words.style.rotate = heading === undefined ? '' : `${heading}deg`;
       return L.marker([lat, lon], {
         icon,
-        pane: kind === 'arrow' || kind === 'place' ? PANES.arrows : PANES.signs,
+        pane: kind === 'arrow' ? PANES.arrows : PANES.signs,
         interactive: false,
         keyboard: false,
       });

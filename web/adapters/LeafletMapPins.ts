@@ -88,7 +88,8 @@ const addLabel = (map: L.Map, pin: MapPin, onPress: () => void): L.Marker => {
   words.style.color = loud ? onFill : ink;
   words.style.background = loud ? fill : tint;
   words.style.borderColor = ink;
-  words.style.left = `${(loud ? 16 : 10) + (pin.selected ? 7 : 0)}px`;
+  words.style[pin.labelSide === 'right' ? 'left' : 'right'] =
+    `${(loud ? 16 : 10) + (pin.selected ? 7 : 0)}px`;
   return L.marker([pin.lat, pin.lon], {
     icon,
     pane: PANES.labels,
@@ -122,7 +123,12 @@ export const addPins = (
     const earlier = labels;
     labels = new Map();
     for (const pin of shown.filter(({label}) => label !== undefined)) {
-      const key = [pin.participantId, pin.label, pin.selected].join();
+      const key = [
+        pin.participantId,
+        pin.label,
+        pin.labelSide,
+        pin.selected,
+      ].join();
       labels.set(
         key,
         earlier.get(key)?.setLatLng([pin.lat, pin.lon]) ??

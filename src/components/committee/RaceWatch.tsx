@@ -6,6 +6,7 @@ import {SECOND_MS} from '../../../core/clock';
 import {useEvents, useWatchedEvent} from '../../api/eventQueries';
 import {usePorts} from '../../contexts/PortsContext';
 import {useStaffApi} from '../../contexts/StaffApiContext';
+import {useFieldStore} from '../../live/fieldStore';
 import {useNoticeStore} from '../../live/noticeStore';
 import {useViewStore} from '../../live/viewStore';
 import {watchEvent} from '../../stores/staffStore';
@@ -66,8 +67,13 @@ const usePush = (): void => {
 
   useEffect(
     () =>
-      push?.onMessage(({eventId}) => {
-        useViewStore.setState({alertsTab: 'urgent'});
+      push?.onMessage(({eventId, alertId}) => {
+        const alert = useFieldStore
+          .getState()
+          .board?.all.find(({id}) => id === alertId);
+        useViewStore.setState({
+          alertsTab: alert?.type === 'stale' ? 'stale' : 'urgent',
+        });
         navigation.navigate('Alerts', {eventId}, {pop: true});
       }),
     [push, navigation],

@@ -10,10 +10,14 @@ import {colors, radii, space} from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
+import {useWide} from '../useWide';
+import {useOpenParticipant} from './useOpenParticipant';
 
 /** Stays until every SOS has been acknowledged. */
 const SosBanner = (): ReactElement | null => {
   const navigation = useNavigation();
+  const wide = useWide();
+  const openParticipant = useOpenParticipant();
   const {board, now} = useField();
   const [newest, ...others] = unansweredSos(board);
   if (!newest) {
@@ -23,7 +27,11 @@ const SosBanner = (): ReactElement | null => {
   const handlePress = (): void => {
     centreOn(newest.participantId);
     useViewStore.setState({alertsTab: 'urgent'});
-    navigation.navigate('Alerts', undefined, {pop: true});
+    if (wide) {
+      openParticipant(newest.participantId);
+    } else {
+      navigation.navigate('Alerts', undefined, {pop: true});
+    }
   };
 
   return (

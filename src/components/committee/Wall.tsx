@@ -1,6 +1,8 @@
 import type {NavigationState} from '@react-navigation/native';
+import {useRef} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import type {TextInput} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {useWatchedEvent} from '../../api/eventQueries';
 import {usePorts} from '../../contexts/PortsContext';
@@ -34,6 +36,7 @@ const Wall = ({state, children}: WallProps): ReactElement => {
   const signedIn = useStaffStore(({token}) => token !== null);
   const wide = useWide() && signedIn;
   const event = useWatchedEvent();
+  const searchInputRef = useRef<TextInput>(null);
 
   const {name, params} = state.routes[state.index];
   const selectedId =
@@ -42,23 +45,37 @@ const Wall = ({state, children}: WallProps): ReactElement => {
       : undefined;
   const tab = selectedId ? 'LiveMap' : tabOf(name);
   const live = wide && tab !== 'Events' ? event : undefined;
-  const side = Math.round(Math.min(400, Math.max(300, width * 0.22)));
-  const detailColumn = [styles.detail, {width: side + 40}];
+  const columnWidth = Math.round(Math.min(400, Math.max(300, width * 0.22)));
+  const detailColumn = [styles.detail, {width: columnWidth + 40}];
   const showsAlerts =
     tab !== 'Participants' && (!selectedId || width >= FOUR_COLUMNS_FROM);
 
-  // The stack keeps its place in the tree at every width, so that turning a tablet loses no form.
+  // A digit key focuses the search input. TextInput stops its own key events from bubbling here.
+  const shortcutProps = live && {
+    tabIndex: -1 as const,
+    onKeyDown: ({key}: {key: string}) =>
+      /^\d$/.test(key) && searchInputRef.current?.focus(),
+  };
+
+  // The stack stays mounted at every width, so that rotating a tablet preserves form state.
   return (
     <Gradient colors={gradient} style={styles.fill}>
-      <SafeAreaView edges={wide ? undefined : []} style={styles.fill}>
+      <SafeAreaView
+        edges={wide ? undefined : []}
+        style={styles.fill}
+        {...shortcutProps}>
         {wide && <WallHeader event={event} tab={tab} />}
         {wide && <Notices />}
         <View style={styles.columns}>
           {live && tab !== 'Alerts' && (
             <WallColumn
               title="Participants"
-              width={tab === 'LiveMap' ? side : undefined}>
-              <ParticipantList event={live} selectedId={selectedId} />
+              width={tab === 'LiveMap' ? columnWidth : undefined}>
+              <ParticipantList
+                event={live}
+                selectedId={selectedId}
+                searchInputRef={searchInputRef}
+              />
             </WallColumn>
           )}
           {live && tab === 'Participants' && (
@@ -85,7 +102,7 @@ const Wall = ({state, children}: WallProps): ReactElement => {
           {live && showsAlerts && (
             <WallColumn
               title="Alerts"
-              width={tab === 'Alerts' ? side + 60 : side}>
+              width={tab === 'Alerts' ? columnWidth + 60 : columnWidth}>
               <AlertsPanel
                 event={live}
                 tabs={['urgent', 'stale', 'resolved']}
@@ -93,7 +110,7 @@ const Wall = ({state, children}: WallProps): ReactElement => {
             </WallColumn>
           )}
           {live && tab === 'Alerts' && (
-            <WallColumn title="Log and messages" width={side + 60}>
+            <WallColumn title="Log and messages" width={columnWidth + 60}>
               <AlertsPanel event={live} tabs={['log', 'messages']} />
             </WallColumn>
           )}

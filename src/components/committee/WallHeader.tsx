@@ -1,11 +1,15 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StaffEvent} from '../../../core/api/events';
-import {eventTimeText} from '../../../core/format';
+import {eventTimeText, numberText} from '../../../core/format';
 import {useFieldStore} from '../../live/fieldStore';
+import {countOf, stillOut} from '../../live/filters';
+import {showList, useViewStore} from '../../live/viewStore';
 import {colors, space} from '../../theme';
 import AppText from '../AppText';
 import Logo from '../Logo';
+import Tappable from '../Tappable';
 import FeedChip from './FeedChip';
 import TabBar from './TabBar';
 import type {Tab} from './TabBar';
@@ -13,7 +17,15 @@ import type {Tab} from './TabBar';
 type WallHeaderProps = {event: StaffEvent | undefined; tab: Tab};
 
 const WallHeader = ({event, tab}: WallHeaderProps): ReactElement => {
-  const now = useFieldStore(state => state.now);
+  const navigation = useNavigation();
+  const {now, runners} = useFieldStore();
+
+  const handleStillOutPress = (): void => {
+    useViewStore.setState({courseId: null});
+    showList(stillOut);
+    navigation.navigate('Participants', undefined, {pop: true});
+  };
+
   return (
     <View role="banner" style={styles.header}>
       <View style={styles.side}>
@@ -28,6 +40,14 @@ const WallHeader = ({event, tab}: WallHeaderProps): ReactElement => {
       </View>
       <TabBar current={tab} inline />
       <View style={[styles.side, styles.end]}>
+        {runners && (
+          <Tappable onPress={handleStillOutPress} style={styles.stillOut}>
+            <AppText variant="heading">
+              {numberText(countOf(runners, stillOut))}
+            </AppText>
+            <AppText variant="caption">still out</AppText>
+          </Tappable>
+        )}
         {event && <FeedChip event={event} />}
         {event && now > 0 && (
           <AppText variant="title" color={colors.navy}>
@@ -53,6 +73,7 @@ const styles = StyleSheet.create({
   side: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m},
   end: {justifyContent: 'flex-end'},
   name: {flexShrink: 1},
+  stillOut: {alignItems: 'center'},
 });
 
 export default WallHeader;

@@ -9,7 +9,11 @@ import {
 import type {LatLon} from '../../../core/geo';
 import type {RouteIndex} from '../../../core/route/routeIndex';
 import type {MapSign, Viewport} from '../../platform/mapPort';
-import {createLabelSpace, LABEL_HEIGHT, labelWidth} from './labelSpace';
+import {
+  CollisionIndex,
+  estimateLabelWidth,
+  LABEL_HEIGHT,
+} from './labelCollisions';
 import {isInside, screenX, screenY} from './viewport';
 
 export type CourseRoute = {
@@ -20,10 +24,19 @@ export type CourseRoute = {
 
 const KILOMETRE_STEPS = [1, 2, 5, 10, 20, 50, 100, 200];
 /** In points on screen. */
-const KILOMETRE_SPACING = 80;
+const KILOMETRE_SPACING = 60;
 const ARROW_SPACING = 130;
 const SAME_SPOT = 40;
-const MOST_PLACES = 24;
+/** In screen points, from a sign's position up to the centre of its text. */
+const TEXT_OFFSETS: Record<MapSign['kind'], number> = {
+  start: 20,
+  finish: 20,
+  waypoint: 20,
+  place: 12,
+  kilometre: 0,
+  arrow: 0,
+};
+const MAX_PLACE_NAME_COUNT = 24;
 
 const signAt = (
   {lat, lon}: LatLon,
@@ -111,47 +124,45 @@ const arrowSigns = (
   });
 };
 
-/** The signs in view that have room, the most useful first. */
-export const courseSigns = (
+/** Returns the signs inside `view` in priority order, without those that would overlap an earlier one. */
+export const buildCourseSigns = (
   courses: CourseRoute[],
   checkpoints: readonly Waypoint[],
   view: Viewport,
 ): MapSign[] => {
   const metresPerPoint =
     ((view.north - view.south) * RADIANS * EARTH_RADIUS_M) / view.height;
-  const claim = createLabelSpace();
-  const hasRoom = (sign: MapSign): boolean => {
-    const onTheLine = sign.kind === 'kilometre' || sign.kind === 'arrow';
-    return (
-      isInside(view, sign) &&
-      claim({
-        x: screenX(view, sign),
-        y: screenY(view, sign) - (onTheLine ? 0 : LABEL_HEIGHT / 2),
-        width: labelWidth(sign.text),
-        height: LABEL_HEIGHT * (onTheLine ? 1 : 2),
-      })
-    );
-  };
+  const collisions = new CollisionIndex();
+  const tryPlaceSign = (sign: MapSign): boolean =>
+    isInside(view, sign) &&
+    collisions.tryInsertBox({
+      x: screenX(view, sign),
+      y: screenY(view, sign) - TEXT_OFFSETS[sign.kind] * 0.6,
+      width: estimateLabelWidth(sign.text),
+      height: LABEL_HEIGHT + TEXT_OFFSETS[sign.kind] * 0.8,
+    });
   const checkpointNames = new Set(checkpoints.map(({name}) => name));
   const waypoints = courses
     .flatMap(({route}) => route.waypoints)
     .filter(({name}) => name !== '' && !checkpointNames.has(name));
 
   return [
-    endSigns(courses, metresPerPoint).filter(hasRoom),
+    endSigns(courses, metresPerPoint).filter(tryPlaceSign),
     [...checkpoints, ...waypoints]
-      .map(spot => signAt(spot, 'waypoint', spot.name))
-      .filter(hasRoom),
+      .map(waypoint => signAt(waypoint, 'waypoint', waypoint.name))
+      .filter(tryPlaceSign),
     courses
-      .flatMap(one => kilometreSigns(one, metresPerPoint, courses.length > 1))
-      .filter(hasRoom),
-    courses
-      .flatMap(one => arrowSigns(one, metresPerPoint, view))
-      .filter(hasRoom),
+      .flatMap(course =>
+        kilometreSigns(course, metresPerPoint, courses.length > 1),
+      )
+      .filter(tryPlaceSign),
     courses
       .flatMap(({route}) => route.places)
       .map(place => signAt(place, 'place', place.name))
-      .filter(hasRoom)
-      .slice(0, MOST_PLACES),
+      .filter(tryPlaceSign)
+      .slice(0, MAX_PLACE_NAME_COUNT),
+    courses
+      .flatMap(course => arrowSigns(course, metresPerPoint, view))
+      .filter(tryPlaceSign),
   ].flat();
 };

@@ -15,9 +15,11 @@ const pin = {
   lon: 7,
   marker: 'active',
   selected: false,
+  labelSide: 'right',
+  layer: 1,
 };
 
-const show = (content = {}, canShowMap = true) => {
+const renderSurface = (content = {}, canShowMap = true) => {
   const animateToRegion = jest.fn();
   const MapView = ({ref, ...view}) => {
     useImperativeHandle(ref, () => ({animateToRegion}));
@@ -36,39 +38,65 @@ const show = (content = {}, canShowMap = true) => {
     ...content,
   };
   render(<Surface {...props} />);
-  const change = changes =>
+  const updateProps = changes =>
     screen.rerender(<Surface {...props} {...changes} />);
-  return {...props, animateToRegion, change};
+  return {...props, animateToRegion, updateProps};
 };
 
 const layOut = () =>
   fireEvent(screen.root, 'layout', {
     nativeEvent: {layout: {width: 390, height: 700}},
   });
-const propsOf = testID => screen.getAllByTestId(testID).map(({props}) => props);
+const getAllProps = testID =>
+  screen.getAllByTestId(testID).map(({props}) => props);
 
 test('a build with no maps key says so and mounts no map', () => {
-  show({pins: [pin]}, false);
+  renderSurface({pins: [pin]}, false);
   expect(screen.getByText('This build has no map')).toBeTruthy();
   expect(screen.queryByTestId('map')).toBeNull();
 });
 
-test('each state has its own image, stacked in the order given', () => {
+test('each state has its own image, with zIndex ordered by layer', () => {
   const pins = marker.options.map((state, index) => ({
     ...pin,
     participantId: state,
     marker: state,
-    lon: index,
+    layer: index,
   }));
-  show({pins});
-  const drawn = propsOf('marker').sort((a, b) => a.zIndex - b.zIndex);
-  expect(drawn.map(({image}) => image.testUri.match(/(\w+)\.png$/)[1])).toEqual(
-    marker.options,
-  );
+  renderSurface({pins});
+  const markers = getAllProps('marker').sort((a, b) => a.zIndex - b.zIndex);
+  expect(
+    markers.map(({image}) => image.testUri.match(/(\w+)\.png$/)[1]),
+  ).toEqual(marker.options);
+});
+
+test('a marker stays mounted when its position changes', () => {
+  const {updateProps} = renderSurface({pins: [pin]});
+  const initialMarker = screen.getByTestId('marker');
+  updateProps({pins: [{...pin, lat: 45.6}]});
+  expect(screen.getByTestId('marker') === initialMarker).toBe(true);
+});
+
+test('a marker is remounted when its layer changes', () => {
+  const {updateProps} = renderSurface({pins: [pin]});
+  const initialMarker = screen.getByTestId('marker');
+  updateProps({pins: [{...pin, marker: 'sos', layer: 6}]});
+  expect(screen.getByTestId('marker') === initialMarker).toBe(false);
+});
+
+test.each([
+  ['right', 'paddingLeft'],
+  ['left', 'paddingRight'],
+])('a label on the %s is offset by %s', (labelSide, expectedProperty) => {
+  renderSurface({pins: [{...pin, label: '020 SOS', labelSide}]});
+  const [labelMarker] = getAllProps('marker');
+  expect(Object.keys(labelMarker.children.props.style)).toEqual([
+    expectedProperty,
+  ]);
 });
 
 test('a pin, its label and its ring each open the participant', () => {
-  const {onPinPress} = show({
+  const {onPinPress} = renderSurface({
     pins: [{...pin, label: '020 SOS', selected: true}],
   });
   expect(screen.getByText('020 SOS')).toBeTruthy();
@@ -78,7 +106,7 @@ test('a pin, its label and its ring each open the participant', () => {
 
 test('lines and signs are drawn, and no marker is on the redraw loop', () => {
   const place = {lat: 45.5, lon: 7};
-  show({
+  renderSurface({
     pins: [{...pin, label: '7'}],
     lines: [{key: 'r', kind: 'route', points: [place, {lat: 46, lon: 8}]}],
     signs: [
@@ -87,11 +115,11 @@ test('lines and signs are drawn, and no marker is on the redraw loop', () => {
     ],
   });
   expect(screen.getByText('Start')).toBeTruthy();
-  expect(propsOf('line')[1].coordinates).toEqual([
+  expect(getAllProps('line')[1].coordinates).toEqual([
     {latitude: 45.5, longitude: 7},
     {latitude: 46, longitude: 8},
   ]);
-  expect(propsOf('marker').map(each => each.tracksViewChanges)).toEqual([
+  expect(getAllProps('marker').map(each => each.tracksViewChanges)).toEqual([
     false,
     false,
     false,
@@ -100,20 +128,20 @@ test('lines and signs are drawn, and no marker is on the redraw loop', () => {
 });
 
 test('the map moves once it is ready and has a size, then only for a new focus', () => {
-  const {animateToRegion, change} = show();
+  const {animateToRegion, updateProps} = renderSurface();
   fireEvent(screen.getByTestId('map'), 'mapReady');
   expect(animateToRegion).not.toHaveBeenCalled();
   layOut();
-  change({pins: [pin]});
+  updateProps({pins: [pin]});
   expect(animateToRegion.mock.calls).toMatchObject([
     [{latitude: 45.5, longitude: 7}, expect.any(Number)],
   ]);
-  change({focus: {...focus}});
+  updateProps({focus: {...focus}});
   expect(animateToRegion).toHaveBeenCalledTimes(2);
 });
 
 test('the viewport is reported before the first move and after each', () => {
-  const {onViewportChange} = show();
+  const {onViewportChange} = renderSurface();
   layOut();
   fireEvent(screen.getByTestId('map'), 'regionChangeComplete', {
     latitude: 45.5,

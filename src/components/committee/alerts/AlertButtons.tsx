@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Alert, AlertChange} from '../../../../core/api/alerts';
@@ -5,6 +6,7 @@ import {colors} from '../../../theme';
 import AppText from '../../AppText';
 import Button from '../../Button';
 import Cluster from '../../Cluster';
+import ConfirmDialog from '../../ConfirmDialog';
 import Failure from '../../Failure';
 import {useAlertChange} from './useAlertChange';
 
@@ -15,9 +17,12 @@ const AlertButtons = ({
   resolveLabel,
 }: AlertButtonsProps): ReactElement => {
   const change = useAlertChange(alert.id);
+  const [sosToResolve, setSosToResolve] = useState<Alert>();
   const pending = change.isPending ? change.variables.state : null;
-  const handleChange = (state: AlertChange['state']): void =>
-    change.mutate({state, raisedAt: alert.raisedAt});
+  const handleChange = (
+    state: AlertChange['state'],
+    displayedAlert: Alert = alert,
+  ): void => change.mutate({state, raisedAt: displayedAlert.raisedAt});
 
   return (
     <>
@@ -41,11 +46,25 @@ const AlertButtons = ({
           kind="secondary"
           label={resolveLabel}
           busy={pending === 'resolved'}
-          onPress={() => handleChange('resolved')}
+          // An SOS needs confirmation: a new one shifts the list, so the press may target another alert.
+          onPress={() =>
+            alert.type === 'sos'
+              ? setSosToResolve(alert)
+              : handleChange('resolved')
+          }
           style={styles.resolve}
         />
       </Cluster>
       <Failure error={change.error} />
+      {sosToResolve && (
+        <ConfirmDialog
+          title={`Resolve the SOS from ${alert.bib}?`}
+          text={`This ends the call for help for all staff. Be sure that ${alert.name} is safe or has help.`}
+          confirmLabel="Resolve SOS"
+          onConfirm={() => handleChange('resolved', sosToResolve)}
+          onClose={() => setSosToResolve(undefined)}
+        />
+      )}
     </>
   );
 };

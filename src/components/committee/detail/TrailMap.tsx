@@ -7,6 +7,7 @@ import type {Runner} from '../../../live/field';
 import {surroundingsOf} from '../../../live/map/viewport';
 import {useTrail} from '../../../live/participantQueries';
 import {colors, radii} from '../../../theme';
+import Tappable from '../../Tappable';
 import RaceMap from '../map/RaceMap';
 
 type TrailMapProps = {event: StaffEvent; runner: Runner; onPress(): void};
@@ -27,6 +28,12 @@ const TrailMap = ({event, runner, onPress}: TrailMapProps): ReactElement => {
         trail={trail}
         focus={focus}
         onPinPress={() => onPress()}
+      />
+      {/* This overlay also stops the map from capturing the drag that scrolls the page. */}
+      <Tappable
+        aria-label="Open the trail on the map"
+        onPress={() => onPress()}
+        style={StyleSheet.absoluteFill}
       />
     </View>
   );

@@ -21,11 +21,11 @@ import IconButton from '../../IconButton';
 type FilterChipsProps = {runners: readonly Runner[]; chosen: FieldFilter};
 
 const FilterChips = ({runners, chosen}: FilterChipsProps): ReactElement => {
-  const [unfolded, setUnfolded] = useState(false);
+  const [expanded, setExpanded] = useState(false);
 
   const options = useMemo(() => {
     const counts = markerCounts(runners);
-    const counted: [FieldFilter, number][] = [
+    const filterCounts: [FieldFilter, number][] = [
       [everyone, runners.length],
       ...MARKERS_BY_URGENCY.map((marker): [FieldFilter, number] => [
         withMarker[marker],
@@ -34,15 +34,16 @@ const FilterChips = ({runners, chosen}: FilterChipsProps): ReactElement => {
       [lowBattery, countOf(runners, lowBattery)],
       [stoppedMidCourse, countOf(runners, stoppedMidCourse)],
     ];
-    return counted.map(([value, count]) => ({
-      value,
-      label: `${value.label} ${numberText(count)}`,
+    return filterCounts.map(([filter, count]) => ({
+      filter,
+      value: filter.label,
+      label: `${filter.label} ${numberText(count)}`,
     }));
   }, [runners]);
 
-  const handleChange = (filter: FieldFilter): void => {
-    setUnfolded(false);
-    showList(filter);
+  const handleChange = (label: string): void => {
+    setExpanded(false);
+    showList(options.find(({value}) => value === label)!.filter);
   };
 
   return (
@@ -51,15 +52,15 @@ const FilterChips = ({runners, chosen}: FilterChipsProps): ReactElement => {
         <ChoiceChips
           label="Filter by state"
           options={options}
-          value={chosen}
+          value={chosen.label}
           onChange={handleChange}
-          wrap={unfolded}
+          wrap={expanded}
         />
       </View>
       <IconButton
-        icon={unfolded ? 'chevron-up' : 'chevron-down'}
-        label={unfolded ? 'Fold the filters' : 'Show every filter'}
-        onPress={() => setUnfolded(!unfolded)}
+        icon={expanded ? 'chevron-up' : 'chevron-down'}
+        label={expanded ? 'Fold the filters' : 'Show every filter'}
+        onPress={() => setExpanded(!expanded)}
       />
     </View>
   );

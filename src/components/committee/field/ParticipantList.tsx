@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
-import type {ReactElement} from 'react';
+import type {ReactElement, Ref} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {TextInput} from 'react-native';
 import type {StaffEvent} from '../../../../core/api/events';
 import {countText, numberText} from '../../../../core/format';
 import {everyone, onCourse} from '../../../live/filters';
@@ -25,11 +26,16 @@ import {useOpenParticipant} from '../useOpenParticipant';
 import FilterChips from './FilterChips';
 import ParticipantRow from './ParticipantRow';
 
-type ParticipantListProps = {event: StaffEvent; selectedId?: string};
+type ParticipantListProps = {
+  event: StaffEvent;
+  selectedId?: string;
+  searchInputRef?: Ref<TextInput>;
+};
 
 const ParticipantList = ({
   event,
   selectedId,
+  searchInputRef,
 }: ParticipantListProps): ReactElement => {
   const wide = useWide();
   const openParticipant = useOpenParticipant();
@@ -66,10 +72,11 @@ const ParticipantList = ({
   }
 
   const handleEnter = (): void => {
-    const meant = personMeant(runners, search);
-    if (meant) {
-      centreOn(meant.id);
-      openParticipant(meant.id);
+    const match = personMeant(runners, search);
+    if (match) {
+      useViewStore.setState({search: ''});
+      centreOn(match.id);
+      openParticipant(match.id);
     }
   };
 
@@ -101,8 +108,8 @@ const ParticipantList = ({
         label="Search by bib or name"
         value={search}
         autoFocus={wide}
-        selectTextOnFocus
-        blurOnSubmit={!wide}
+        ref={searchInputRef}
+        submitBehavior={wide ? 'submit' : 'blurAndSubmit'}
         onChangeText={text => useViewStore.setState({search: text})}
         onSubmitEditing={handleEnter}
       />

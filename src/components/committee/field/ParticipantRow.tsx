@@ -41,10 +41,11 @@ const ParticipantRow = ({
       )}
       selected={selected}
       onPress={() => openParticipant(runner.id)}>
-      {runner.marker === 'idle' && stoppedMidCourse.includes(runner) ? (
-        <Chip label="Stopped" tone="warn" icon="flag" />
-      ) : (
+      {runner.marker !== 'idle' && (
         <StateChips marker={runner.marker} routeStatus={runner.routeStatus} />
+      )}
+      {stoppedMidCourse.includes(runner) && (
+        <Chip label="Stopped" tone="warn" icon="flag" />
       )}
       {lowBattery.includes(runner) && (
         <Chip label={`${fix?.battery}%`} tone="warn" icon="battery-1" />

@@ -5,7 +5,7 @@ import type {LatLon} from '../../../../core/geo';
 import {usePorts} from '../../../contexts/PortsContext';
 import {useCheckpoints} from '../../../live/courseQueries';
 import type {Runner} from '../../../live/field';
-import {courseSigns} from '../../../live/map/courseSigns';
+import {buildCourseSigns} from '../../../live/map/courseSigns';
 import type {CourseRoute} from '../../../live/map/courseSigns';
 import {thinCrowd} from '../../../live/map/thinCrowd';
 import type {Bounds, MapLine, Viewport} from '../../../platform/mapPort';
@@ -54,7 +54,7 @@ const RaceMap = ({
     const onTheseCourses = checkpoints?.filter(({courseId}) =>
       courses.some(({course}) => course.id === courseId),
     );
-    return view ? courseSigns(courses, onTheseCourses ?? [], view) : [];
+    return view ? buildCourseSigns(courses, onTheseCourses ?? [], view) : [];
   }, [courses, checkpoints, view]);
 
   const pins = useMemo(

@@ -4,7 +4,6 @@ import {StyleSheet, View} from 'react-native';
 import type MapView from 'react-native-maps';
 import type {MapSurfaceProps} from '../../mapPort';
 import CourseLine from './CourseLine';
-import {LAYERS} from './mapsLibrary';
 import type {MapsLibrary} from './mapsLibrary';
 import PinMarker from './PinMarker';
 import {boundsOfRegion, regionAround} from './region';
@@ -44,10 +43,10 @@ const PhoneMap = ({
     }
   }, [region, laidOut, width, height]);
 
-  // A marker that changes place among its siblings is removed and added again, and so blinks.
-  const steadyPins = pins
-    .map((pin, order) => ({...pin, zIndex: LAYERS.pins + order}))
-    .sort((a, b) => (a.participantId < b.participantId ? -1 : 1));
+  // A marker whose child index changes is removed and added again, which flickers.
+  const sortedPins = [...pins].sort((a, b) =>
+    a.participantId < b.participantId ? -1 : 1,
+  );
 
   return (
     <View
@@ -72,9 +71,10 @@ const PhoneMap = ({
         {signs.map(({key, ...sign}) => (
           <SignMarker key={key} {...sign} maps={maps} />
         ))}
-        {steadyPins.map(pin => (
+        {sortedPins.map(pin => (
           <PinMarker
-            key={pin.participantId}
+            // Android reads a marker's zIndex only when it creates the marker.
+            key={`${pin.participantId} ${pin.layer}`}
             {...pin}
             maps={maps}
             onPress={onPinPress}

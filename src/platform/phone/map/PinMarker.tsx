@@ -2,7 +2,7 @@ import {memo} from 'react';
 import type {ReactElement} from 'react';
 import type {ImageRequireSource} from 'react-native';
 import type {Marker} from '../../../../core/api/participants';
-import {labelWidth} from '../../../live/map/labelSpace';
+import {estimateLabelWidth} from '../../../live/map/labelCollisions';
 import {markerTones, tones} from '../../../theme';
 import type {MapPin} from '../../mapPort';
 import DrawnMarker from './DrawnMarker';
@@ -12,7 +12,6 @@ import MapTag from './MapTag';
 
 type PinMarkerProps = MapPin & {
   maps: MapsLibrary;
-  zIndex: number;
   onPress(participantId: string): void;
 };
 
@@ -27,39 +26,38 @@ const images: Record<Marker, ImageRequireSource> = {
 };
 const selectionRing = require('../../../assets/markers/selected.png');
 
-const LABEL_GAP = 18;
+const LABEL_OFFSET = 14;
 
-const PinMarker = ({
-  maps,
-  zIndex,
-  onPress,
-  ...pin
-}: PinMarkerProps): ReactElement => {
+const PinMarker = ({maps, onPress, ...pin}: PinMarkerProps): ReactElement => {
   const {ink, tint} = tones[markerTones[pin.marker]];
-  const placing = {
+  const markerProps = {
     coordinate: toLatLng(pin),
     anchor: CENTRE,
     tracksViewChanges: false,
-    zIndex,
+    zIndex: LAYERS.pins + pin.layer,
     onPress: () => onPress(pin.participantId),
   };
+  const paddingSide =
+    pin.labelSide === 'right' ? 'paddingLeft' : 'paddingRight';
   return (
     <>
-      {pin.selected && <maps.Marker {...placing} image={selectionRing} />}
+      {pin.selected && <maps.Marker {...markerProps} image={selectionRing} />}
       {pin.label !== undefined && (
         <DrawnMarker
           key={`${pin.marker} ${pin.label}`}
-          {...placing}
+          {...markerProps}
           maps={maps}
           // Under every pin, so that no label hides a runner.
           zIndex={LAYERS.labels}
-          // The view is centred on the position, so a blank as wide as the tag puts it to the right.
-          style={{paddingLeft: labelWidth(pin.label) + 2 * LABEL_GAP}}>
+          // The view is centred on the position, so padding as wide as the tag shifts it to `labelSide`.
+          style={{
+            [paddingSide]: estimateLabelWidth(pin.label) + 2 * LABEL_OFFSET,
+          }}>
           <MapTag text={pin.label} ink={ink} ground={tint} />
         </DrawnMarker>
       )}
       <maps.Marker
-        {...placing}
+        {...markerProps}
         image={images[pin.marker]}
         accessibilityLabel={pin.label}
       />

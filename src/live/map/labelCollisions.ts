@@ -1,0 +1,30 @@
+/** A rectangle in screen points. `x` and `y` are its centre. */
+export type Box = {x: number; y: number; width: number; height: number};
+
+export const LABEL_HEIGHT = 20;
+
+/** Only the map that renders `text` can measure it exactly. */
+export const estimateLabelWidth = (text: string): number =>
+  text.length * 7 + 14;
+
+const boxesOverlap = (a: Box, b: Box): boolean =>
+  Math.abs(a.x - b.x) * 2 < a.width + b.width &&
+  Math.abs(a.y - b.y) * 2 < a.height + b.height;
+
+/** The occupied boxes that a new label must not overlap. */
+export class CollisionIndex {
+  private readonly boxes: Box[] = [];
+
+  insertBox(box: Box): void {
+    this.boxes.push(box);
+  }
+
+  /** Inserts `box` unless it overlaps another. Returns whether it was inserted. */
+  tryInsertBox(box: Box): boolean {
+    const collides = this.boxes.some(other => boxesOverlap(box, other));
+    if (!collides) {
+      this.insertBox(box);
+    }
+    return !collides;
+  }
+}
