@@ -7,33 +7,38 @@ import {inTurns} from '../inTurns';
 
 const CODES_PER_STATEMENT = 5000;
 
-const randomCode = (): string => {
+const LETTERS = JOIN_CODE_ALPHABET.replace(/\d/g, '');
+
+/** The first and last characters are letters: a spreadsheet parses 23456E78 as a number and 2MAR2345 as a date. */
+export const generateJoinCode = (): string => {
   let code = '';
-  while (code.length < JOIN_CODE_LENGTH) {
-    code += JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)];
+  for (let index = 0; index < JOIN_CODE_LENGTH; index++) {
+    const isFirstOrLast = index === 0 || index === JOIN_CODE_LENGTH - 1;
+    const alphabet = isFirstOrLast ? LETTERS : JOIN_CODE_ALPHABET;
+    code += alphabet[randomInt(alphabet.length)];
   }
   return code;
 };
 
-/** Draws again on the rare code that some event already has. */
-const giveCodes = async (db: Db, ids: number[]): Promise<number> => {
+/** Retries with new codes on a violation of the unique constraint `participants_code`. */
+const assignCodes = async (db: Db, ids: number[]): Promise<number> => {
   try {
     const {numAffectedRows} = await sql`
-      update participants p set code = drawn.code
-      from unnest(${ids}::int[], ${ids.map(randomCode)}::text[]) drawn (id, code)
-      where p.id = drawn.id and p.code is null
+      update participants p set code = assignment.code
+      from unnest(${ids}::int[], ${ids.map(generateJoinCode)}::text[]) assignment (id, code)
+      where p.id = assignment.id and p.code is null
         and p.id between ${ids[0]} and ${ids.at(-1)}
     `.execute(db);
     return Number(numAffectedRows);
   } catch (error) {
     if (violates(error, 'participants_code')) {
-      return giveCodes(db, ids);
+      return assignCodes(db, ids);
     }
     throw error;
   }
 };
 
-/** Gives a code to everyone who has none, and resolves to how many that was. */
+/** Assigns a code to each participant of `eventId` whose code is null. Returns the number assigned. */
 export const generateCodes = async (
   db: Db,
   eventId: number,
@@ -44,9 +49,9 @@ export const generateCodes = async (
     .where('eventId', '=', eventId)
     .where('code', 'is', null)
     .executeTakeFirstOrThrow();
-  let generated = 0;
-  for await (const some of inTurns(ids ?? [], CODES_PER_STATEMENT)) {
-    generated += await giveCodes(db, some);
+  let assignedCount = 0;
+  for await (const batchIds of inTurns(ids ?? [], CODES_PER_STATEMENT)) {
+    assignedCount += await assignCodes(db, batchIds);
   }
-  return generated;
+  return assignedCount;
 };

@@ -1,5 +1,6 @@
 import {parse} from 'csv-parse/sync';
 import {MINUTE_MS} from '../../core/clock';
+import {generateJoinCode} from '../../server/codes/generateCodes';
 import {readGpx} from '../../server/courses/readGpx';
 import {addEntrant, createRace, startRunner} from '../support/builders';
 import {ok} from '../support/testClient';
@@ -28,6 +29,14 @@ test('the codes open in a spreadsheet with their accents, and no formula', async
   expect(Buffer.from(await response.arrayBuffer()).toString()).toBe(
     `\uFEFFBib,Name,Code\r\n042,"Lindé, Åsa",${first.code}\r\n'@1,'=1+1,${second.code}\r\n`,
   );
+});
+
+test('a join code starts and ends with a letter, so a spreadsheet cannot parse it as a number or date', () => {
+  const codes = Array.from({length: 1000}, generateJoinCode);
+  const invalidCodes = codes.filter(
+    code => !/^[A-Z][A-Z\d]{6}[A-Z]$/.test(code),
+  );
+  expect(invalidCodes).toEqual([]);
 });
 
 test('the roll call lists a large field once each, and says who is out', async () => {
