@@ -1,8 +1,8 @@
 import {metresBetween} from '../geo';
 import type {LatLon} from '../geo';
-import {candidateAt} from './candidate';
+import {createCandidate} from './candidate';
 import type {Candidate} from './candidate';
-import type {Pass, RouteIndex} from './routeIndex';
+import type {Projection, RouteIndex} from './routeIndex';
 
 /** How far from the line a field may queue. */
 export const START_AREA_M = 500;
@@ -12,7 +12,7 @@ export const START_LINE_M = 100;
 /** Whether the route runs from this pass straight into the start, as the end of a lap does. */
 const leadsToStart = (
   route: RouteIndex,
-  pass: Pass,
+  pass: Projection,
   toStartM: number,
 ): boolean =>
   toStartM < pass.progressM / 3 &&
@@ -28,7 +28,7 @@ const leadsToStart = (
 export const candidateAtStart = (
   route: RouteIndex,
   place: LatLon,
-  passes: Pass[],
+  passes: Projection[],
 ): Candidate | null => {
   const toStartM = metresBetween(place, route.start);
   if (toStartM > START_AREA_M) {
@@ -36,18 +36,18 @@ export const candidateAtStart = (
   }
   const [first] = passes;
   if (first.progressM <= START_LINE_M) {
-    return candidateAt(first.progressM, 0, 0);
+    return createCandidate(first.progressM, 0, 0);
   }
-  return leadsToStart(route, first, toStartM) ? candidateAt(0, 0, 0) : null;
+  return leadsToStart(route, first, toStartM) ? createCandidate(0, 0, 0) : null;
 };
 
 /** With no earlier fix, each pass is as good as the next, and the earliest leads. */
 export const candidatesMidCourse = (
-  passes: Pass[],
+  passes: Projection[],
   nearestM: number,
 ): Candidate[] =>
   passes.map(({progressM, offsetM}, i) =>
-    candidateAt(
+    createCandidate(
       progressM,
       i / (i + 2) + Math.max(0, offsetM - nearestM - 15) / 10,
       progressM,
@@ -60,12 +60,12 @@ const FORGIVEN_SHARE = 0.1;
 /** On a new route, the pass nearest to the distance already run leads. */
 export const candidatesCarriedOver = (
   route: RouteIndex,
-  passes: Pass[],
+  passes: Projection[],
   old: Candidate,
 ): Candidate[] =>
   passes.map(({progressM}) => {
     const gainM = progressM - old.progressM;
-    return candidateAt(
+    return createCandidate(
       progressM,
       3 * Math.log(1 + Math.abs(gainM) / 100),
       old.skippedM + Math.max(0, gainM - FORGIVEN_SHARE * route.lengthM),

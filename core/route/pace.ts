@@ -1,81 +1,138 @@
 import type {RouteIndex} from './routeIndex';
 
-/** Over less than this, GPS noise swamps a runner's speed. */
-const SAMPLE_S = 60;
-const STANDING_M = 30;
-const SETTLED_AFTER_S = 300;
+/** In a shorter sample, GPS noise dominates the speed. */
+const MIN_SAMPLE_S = 60;
+const MIN_SAMPLE_M = 150;
+/** A stop of this duration discards the sample. */
+const MAX_STATIONARY_S = 75;
+/** The longest interval between the fixes of a working phone. A longer one may contain a stop. */
+export const MAX_FIX_INTERVAL_S = 135;
+/** The observation time needed before the runner's mean speed is used to detect a vehicle. */
+const MIN_BASELINE_S = 300;
 
-const FASTEST_ON_FOOT_MS = 8;
-const FASTEST_ON_A_BICYCLE_MS = 28;
-const LIFT_TIMES_USUAL = 2.5;
+const MAX_RUNNING_SPEED_MS = 8;
+const MAX_CYCLING_SPEED_MS = 28;
+/** A speed above this multiple of the runner's mean speed indicates a vehicle. */
+const VEHICLE_SPEED_RATIO = 2.5;
 const DESCENT_GRADE = -0.03;
 
+/** The state of the speed estimator. It is a tuple because it is serialised with every upload. */
 export type Pace = [
-  /** Speed along the route while moving, or 0 until it is known. */
-  recentMs: number,
+  /** The smoothed moving speed along the route, or 0 until the first sample is complete. */
+  speedMs: number,
   sampleM: number,
   sampleS: number,
-  ownPowerM: number,
-  ownPowerS: number,
-  /** Covered faster than this person can go. */
-  liftM: number,
+  stationaryS: number,
+  /** The totals of the samples at a plausible speed. */
+  baselineM: number,
+  baselineS: number,
+  /** The total of the samples at a vehicle's speed. */
+  vehicleM: number,
 ];
 
-export const NO_PACE: Pace = [0, 0, 0, 0, 0, 0];
+export const INITIAL_PACE: Pace = [0, 0, 0, 0, 0, 0, 0];
 
-export const recentSpeedMs = (pace: Pace): number => pace[0];
-export const liftedM = (pace: Pace): number => pace[5];
+const roundToHundredths = (value: number): number =>
+  Math.round(value * 100) / 100;
+
+/** Returns 0 while the speed is unknown. */
+export const getRecentSpeedMs = ([speedMs, sampleM, sampleS]: Pace): number =>
+  speedMs ||
+  (sampleM > MIN_SAMPLE_M / 2 && sampleS > 0
+    ? roundToHundredths(sampleM / sampleS)
+    : 0);
+
+export const getVehicleDistanceM = (pace: Pace): number => pace[6];
 
 const isDescent = (route: RouteIndex, fromM: number, toM: number): boolean => {
-  const top = route.placeAt(fromM).ele;
-  const foot = route.placeAt(toM).ele;
+  const fromElevationM = route.placeAt(fromM).ele;
+  const toElevationM = route.placeAt(toM).ele;
   return (
-    top !== undefined &&
-    foot !== undefined &&
-    (foot - top) / (toM - fromM) < DESCENT_GRADE
+    fromElevationM !== undefined &&
+    toElevationM !== undefined &&
+    (toElevationM - fromElevationM) / (toM - fromM) < DESCENT_GRADE
   );
 };
 
-/** Takes in a move of `alongM` that ended at `progressM`. */
-export const nextPace = (
+/** An exponential moving average. A decrease is limited, because the sample may contain a stop. */
+const smoothSpeedMs = (
+  previousMs: number,
+  sampleMs: number,
+  isContinuous: boolean,
+): number => {
+  if (previousMs === 0) {
+    return roundToHundredths(sampleMs);
+  }
+  const changeMs = Math.max(
+    sampleMs - previousMs,
+    -(isContinuous ? 0.4 : 0.1) * previousMs,
+  );
+  const weight = changeMs > previousMs / 3 ? 0.7 : 0.3;
+  return roundToHundredths(previousMs + weight * changeMs);
+};
+
+export const updatePace = (
   pace: Pace,
   route: RouteIndex,
-  progressM: number,
-  alongM: number,
-  seconds: number,
+  step: {toM: number; deltaM: number; durationS: number; isStationary: boolean},
 ): Pace => {
-  const [recentMs, , , ownPowerM, ownPowerS, liftM] = pace;
-  const sampleM = Math.round(pace[1] + alongM);
-  const sampleS = Math.round(pace[2] + seconds);
-  if (sampleS < SAMPLE_S) {
-    return [recentMs, sampleM, sampleS, ownPowerM, ownPowerS, liftM];
+  const [
+    speedMs,
+    previousSampleM,
+    previousSampleS,
+    previousStationaryS,
+    baselineM,
+    baselineS,
+    vehicleM,
+  ] = pace;
+  const sampleM = Math.round(previousSampleM + step.deltaM);
+  const sampleS = Math.round(previousSampleS + step.durationS);
+  const stationaryS = step.isStationary
+    ? Math.round(previousStationaryS + step.durationS)
+    : 0;
+  if (stationaryS >= MAX_STATIONARY_S) {
+    return [speedMs, 0, 0, MAX_STATIONARY_S, baselineM, baselineS, vehicleM];
   }
-  if (Math.abs(sampleM) < STANDING_M) {
-    return [recentMs, 0, 0, ownPowerM, ownPowerS, liftM];
+  if (sampleS < MIN_SAMPLE_S || Math.abs(sampleM) < MIN_SAMPLE_M) {
+    return [
+      speedMs,
+      sampleM,
+      sampleS,
+      stationaryS,
+      baselineM,
+      baselineS,
+      vehicleM,
+    ];
   }
 
-  const speedMs = Math.abs(sampleM) / sampleS;
-  // A sample that holds part of a stop must not drag the moving speed down with it.
-  const changeMs = Math.max(speedMs - recentMs, -0.2 * recentMs);
-  const isFarFaster = changeMs > recentMs / 2;
-  const nextMs =
-    Math.round(
-      (recentMs + changeMs * (recentMs === 0 ? 1 : isFarFaster ? 0.6 : 0.25)) *
-        100,
-    ) / 100;
-
-  const limitMs =
-    ownPowerS < SETTLED_AFTER_S
+  const sampleSpeedMs = Math.abs(sampleM) / sampleS;
+  const isContinuous = step.durationS <= MAX_FIX_INTERVAL_S;
+  const nextSpeedMs = smoothSpeedMs(speedMs, sampleSpeedMs, isContinuous);
+  const maxSpeedMs =
+    baselineS < MIN_BASELINE_S
       ? Infinity
       : Math.max(
-          FASTEST_ON_FOOT_MS,
-          (LIFT_TIMES_USUAL * ownPowerM) / ownPowerS,
+          MAX_RUNNING_SPEED_MS,
+          (VEHICLE_SPEED_RATIO * baselineM) / baselineS,
         );
-  const isLift =
+  const isVehicle =
     sampleM > 0 &&
-    (speedMs > FASTEST_ON_A_BICYCLE_MS ||
-      (speedMs > limitMs && !isDescent(route, progressM - sampleM, progressM)));
-  return isLift
-    ? [nextMs, 0, 0, ownPowerM, ownPowerS, liftM + sampleM]
-    : [nextMs, 0, 0, ownPowerM + Math.abs(sampleM), ownPowerS + sampleS, liftM];
+    (sampleSpeedMs > MAX_CYCLING_SPEED_MS ||
+      (sampleSpeedMs > maxSpeedMs &&
+        !isDescent(route, step.toM - sampleM, step.toM)));
+  if (isVehicle) {
+    return [nextSpeedMs, 0, 0, 0, baselineM, baselineS, vehicleM + sampleM];
+  }
+  if (!isContinuous) {
+    return [nextSpeedMs, 0, 0, 0, baselineM, baselineS, vehicleM];
+  }
+  return [
+    nextSpeedMs,
+    0,
+    0,
+    0,
+    baselineM + Math.abs(sampleM),
+    baselineS + sampleS,
+    vehicleM,
+  ];
 };

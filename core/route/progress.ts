@@ -1,30 +1,32 @@
 import {SECOND_MS} from '../clock';
 import {metresBetween} from '../geo';
 import type {LatLon} from '../geo';
+import {advanceCandidates, pruneCandidates} from './advanceCandidates';
+import type {CandidateUpdate} from './advanceCandidates';
+import {STATIONARY, packCandidate, unpackCandidate} from './candidate';
+import type {Candidate, StoredCandidate} from './candidate';
 import {
-  candidateAt,
-  doubtOf,
-  movedTo,
-  packCandidate,
-  satOut,
-  sitOutCost,
-  unpackCandidate,
-} from './candidate';
-import type {Candidate, Move, StoredCandidate} from './candidate';
-import {
+  START_AREA_M,
   START_LINE_M,
   candidateAtStart,
   candidatesCarriedOver,
   candidatesMidCourse,
 } from './firstCandidates';
-import {NO_PACE, liftedM, nextPace, recentSpeedMs} from './pace';
+import type {Movement} from './motion';
+import {
+  INITIAL_PACE,
+  MAX_FIX_INTERVAL_S,
+  getRecentSpeedMs,
+  getVehicleDistanceM,
+  updatePace,
+} from './pace';
 import type {Pace} from './pace';
-import type {Pass, RouteIndex, Surroundings} from './routeIndex';
+import type {Projection, RouteIndex, RouteMatch} from './routeIndex';
 
-export type TimedPlace = LatLon & {at: number};
+export type TimedPosition = LatLon & {at: number};
 
-/** What is kept of a runner between fixes: the last one, and the candidates, best first. */
-export type Track = TimedPlace & {pace: Pace; candidates: StoredCandidate[]};
+/** The matcher's state between fixes: the last fix, and the candidates sorted by cost. */
+export type Track = TimedPosition & {pace: Pace; candidates: StoredCandidate[]};
 
 export type Progress = {
   track: Track;
@@ -35,306 +37,261 @@ export type Progress = {
   optionsM: number[];
 };
 
-const MAX_CANDIDATES = 8;
-/** Stretches this much further than the nearest are still considered. */
-const SLACK_M = 60;
-/** A fix further than this from the route says nothing about which stretch it left. */
-const DETOUR_M = 100;
-const JUMP_COST = 10;
-const DROP_COST = 16;
-/** A candidate this close to the best cannot be ruled out. */
-const OPTION_COST = 2.5;
-const SAME_OPTION_M = 150;
-const SAME_PLACE_M = 30;
-/** A candidate that sits out stops being shown once the runner is this far from it. */
-const LEFT_BEHIND_M = 300;
-const MAX_UNSEEN_S = 15 * 60;
-const UNKNOWN_SPEED_MS = 4;
+/** Parts of the route up to this much further than the nearest are still matched. */
+const MATCH_TOLERANCE_M = 50;
+/** A fix with a greater offset matches no part of the route. */
+const MAX_MATCH_OFFSET_M = 100;
+/** A candidate within this cost of the best is plausible. */
+const PLAUSIBLE_COST = 4.5;
+const MIN_OPTION_SEPARATION_M = 150;
+/** An unmatched candidate is reported only while the fix is within this distance of it. */
+const MAX_HOLD_DISTANCE_M = 300;
+/** The longest part of a gap between fixes that counts towards covering the course. */
+const MAX_COVERED_GAP_S = 15 * 60;
+const DEFAULT_SPEED_MS = 8;
 
-const moveBetween = (track: Track, fix: TimedPlace): Move => {
-  const straightM = metresBetween(track, fix);
-  const seconds = Math.max(0, fix.at - track.at) / SECOND_MS;
-  const speedMs = recentSpeedMs(track.pace);
-  const unseenM =
-    (speedMs || UNKNOWN_SPEED_MS) * Math.min(seconds, MAX_UNSEEN_S);
+const measureMovement = (track: Track, fix: TimedPosition): Movement => {
+  const displacementM = metresBetween(track, fix);
+  const durationS = Math.max(0, fix.at - track.at) / SECOND_MS;
+  const speedMs = getRecentSpeedMs(track.pace);
+  const extrapolatedM =
+    (speedMs || DEFAULT_SPEED_MS) * Math.min(durationS, MAX_COVERED_GAP_S);
   return {
-    straightM,
-    seconds,
-    expectedM: speedMs * seconds,
-    creditM:
-      1.5 * (seconds > MAX_UNSEEN_S ? unseenM : Math.max(straightM, unseenM)),
+    displacementM,
+    durationS,
+    expectedM: speedMs * durationS,
+    maxCoveredM:
+      1.5 *
+      (durationS > MAX_COVERED_GAP_S
+        ? extrapolatedM
+        : Math.max(displacementM, extrapolatedM)),
   };
 };
 
-/** The finish as a pass, when the runner went through it between two fixes. */
-const finishCrossed = (
+/** Whether the runner crossed the finish between two fixes, and `fix` lies beyond it. */
+const hasOvershotFinish = (
   route: RouteIndex,
-  track: Track,
+  best: Candidate,
   fix: LatLon,
-  move: Move,
-): Pass | null => {
-  const reachM = Math.max(1.2 * move.straightM, move.expectedM) + SAME_PLACE_M;
-  const leftM = route.lengthM - track.candidates[0][0];
-  if (leftM === 0 || leftM > reachM) {
-    return null;
-  }
-  const beyondM = metresBetween(route.finish, fix);
-  return beyondM > SLACK_M &&
-    leftM + beyondM <= 1.1 * reachM &&
-    metresBetween(track, route.finish) + beyondM <= 1.1 * reachM
-    ? {progressM: route.lengthM, offsetM: 0}
-    : null;
-};
-
-type Step = {candidate: Candidate; alongM: number | null};
-
-/** Each pass goes to the candidate that reaches it best. Those that reach none sit out. */
-const stepCandidates = (
-  before: Candidate[],
-  passes: Pass[],
-  nearestM: number,
-  move: Move,
-): Step[] => {
-  const steps: Step[] = [];
-  const unreached: Pass[] = [];
-  const hasMoved = before.map(() => false);
-  let leastRise = Infinity;
-  for (const pass of passes) {
-    let best: Step | null = null;
-    for (let i = 0; i < before.length; i++) {
-      const from = before[i];
-      const candidate = movedTo(from, pass, nearestM, move);
-      if (candidate) {
-        hasMoved[i] = true;
-        leastRise = Math.min(leastRise, candidate.cost - from.cost);
-        if (!best || doubtOf(candidate) < doubtOf(best.candidate)) {
-          const isUnbroken =
-            from.awayM === 0 && candidate.skippedM <= from.skippedM;
-          best = {
-            candidate,
-            alongM: isUnbroken ? pass.progressM - from.progressM : null,
-          };
-        }
-      }
-    }
-    if (best) {
-      steps.push(best);
-    } else {
-      unreached.push(pass);
-    }
-  }
-
-  const isFollowed = steps.some(step => step.candidate.heading > 0);
-  const waitCost =
-    (steps.length > 0 ? leastRise : 0) + (isFollowed ? sitOutCost(move) : 0);
-  before.forEach((from, i) => {
-    if (!hasMoved[i]) {
-      steps.push({candidate: satOut(from, move, waitCost), alongM: null});
-    }
-  });
-  // Only a runner whose best account has broken down may turn up anywhere.
-  if (!hasMoved[0]) {
-    const [{progressM, cost, skippedM, awayM}] = before;
-    for (const pass of unreached) {
-      const gainM = pass.progressM - progressM;
-      steps.push({
-        candidate: candidateAt(
-          pass.progressM,
-          cost +
-            waitCost +
-            JUMP_COST +
-            Math.abs(gainM) / (Math.abs(gainM) + 1000),
-          skippedM + Math.max(0, gainM - awayM - move.creditM),
-        ),
-        alongM: null,
-      });
-    }
-  }
-  return steps;
-};
-
-/** The few best, in order, each at a place of its own. */
-const shortlist = (candidates: Candidate[]): Candidate[] => {
-  candidates.sort(
-    (a, b) => doubtOf(a) - doubtOf(b) || a.progressM - b.progressM,
+  movement: Movement,
+  updates: CandidateUpdate[],
+): boolean => {
+  const rangeM =
+    1.25 * Math.max(movement.displacementM, movement.expectedM) +
+    MATCH_TOLERANCE_M;
+  const remainingM = route.lengthM - best.progressM;
+  return (
+    remainingM < rangeM &&
+    best.direction > 0 &&
+    best.unmatchedM === 0 &&
+    movement.durationS <= MAX_FIX_INTERVAL_S &&
+    remainingM + metresBetween(route.finish, fix) <= rangeM &&
+    !updates.some(
+      ({projection}) =>
+        projection && projection.progressM > best.progressM - MATCH_TOLERANCE_M,
+    )
   );
-  const worst = doubtOf(candidates[0]) + DROP_COST;
-  const kept: Candidate[] = [];
-  for (const candidate of candidates) {
-    if (kept.length === MAX_CANDIDATES || doubtOf(candidate) > worst) {
-      break;
-    }
+};
+
+/** During a detour, reports the projection of `fix` instead of the held candidate's position. */
+const getReportedProgressM = (
+  route: RouteIndex,
+  fix: LatLon,
+  projections: Projection[],
+  {candidate, projection}: CandidateUpdate,
+): number => {
+  if (projection) {
+    return projection.progressM;
+  }
+  const {progressM, unmatchedM} = candidate;
+  const closestM = projections
+    .map(each => each.progressM)
+    .reduce((a, b) =>
+      Math.abs(b - progressM) < Math.abs(a - progressM) ? b : a,
+    );
+  const isNearCandidate =
+    Math.abs(closestM - progressM) > MAX_HOLD_DISTANCE_M &&
+    metresBetween(fix, route.placeAt(progressM)) < MAX_HOLD_DISTANCE_M;
+  return unmatchedM === 0 || isNearCandidate ? progressM : closestM;
+};
+
+const buildProgress = (
+  route: RouteIndex,
+  fix: TimedPosition,
+  match: RouteMatch,
+  updates: CandidateUpdate[],
+  pace: Pace,
+): Progress => {
+  const minCost = updates[0].candidate.cost;
+  const optionsM = [
+    Math.round(getReportedProgressM(route, fix, match.projections, updates[0])),
+  ];
+  for (
+    let i = 1;
+    i < updates.length && updates[i].candidate.cost <= minCost + PLAUSIBLE_COST;
+    i++
+  ) {
+    const {progressM} = updates[i].projection ?? updates[i].candidate;
     if (
-      !kept.some(
-        other =>
-          other.heading === candidate.heading &&
-          Math.abs(other.progressM - candidate.progressM) < SAME_PLACE_M,
+      optionsM.every(
+        otherM => Math.abs(otherM - progressM) > MIN_OPTION_SEPARATION_M,
       )
-    ) {
-      kept.push(candidate);
-    }
-  }
-  return kept;
-};
-
-const plausible = (candidates: Candidate[]): Candidate[] =>
-  candidates.filter(
-    candidate => doubtOf(candidate) <= doubtOf(candidates[0]) + OPTION_COST,
-  );
-
-const optionsAmong = (candidates: Candidate[]): number[] => {
-  const optionsM: number[] = [];
-  for (const {progressM} of plausible(candidates)) {
-    if (
-      optionsM.every(otherM => Math.abs(otherM - progressM) > SAME_OPTION_M)
     ) {
       optionsM.push(Math.round(progressM));
     }
   }
-  return optionsM;
-};
-
-/** Rescuers need where the runner is, which during a detour is not where the best candidate waits. */
-const optionsToShow = (
-  route: RouteIndex,
-  fix: LatLon,
-  passes: Pass[],
-  candidates: Candidate[],
-): number[] => {
-  const [{progressM, awayM}] = candidates;
-  if (awayM === 0) {
-    return optionsAmong(candidates);
-  }
-  const gapTo = (pass: Pass): number => Math.abs(pass.progressM - progressM);
-  const closest = passes.reduce((a, b) => (gapTo(b) < gapTo(a) ? b : a));
-  const isStillNear =
-    gapTo(closest) > LEFT_BEHIND_M &&
-    metresBetween(fix, route.placeAt(progressM)) < LEFT_BEHIND_M;
-  const [, ...othersM] = optionsAmong(candidates);
-  const shownM = Math.round(isStillNear ? progressM : closest.progressM);
-  return [
-    shownM,
-    ...othersM.filter(otherM => Math.abs(otherM - shownM) > SAME_OPTION_M),
-  ];
-};
-
-const conclude = (
-  route: RouteIndex,
-  fix: TimedPlace,
-  {offsetM, approaches}: Surroundings,
-  candidates: Candidate[],
-  pace: Pace,
-): Progress => {
-  const optionsM = optionsToShow(route, fix, approaches, candidates);
-  const baseCost = candidates.reduce(
-    (least, {cost}) => Math.min(least, cost),
-    Infinity,
-  );
   return {
     track: {
       lat: fix.lat,
       lon: fix.lon,
       at: fix.at,
       pace,
-      candidates: candidates.map(candidate =>
-        packCandidate(candidate, baseCost),
+      candidates: updates.map(({candidate}) =>
+        packCandidate(candidate, minCost),
       ),
     },
-    offsetM,
+    offsetM: match.offsetM,
     progressM: optionsM[0],
     optionsM,
   };
 };
 
+const toInitialUpdates = (candidates: Candidate[]): CandidateUpdate[] =>
+  pruneCandidates(
+    candidates.map(candidate => ({candidate, parent: null, projection: null})),
+  );
+
 /**
- * Places a fix along the route, given the track that the last call returned.
- * `beforeGun` makes a return to the start wipe out any warm-up.
+ * Matches `fix` to the route, given the `track` of the previous call. While `isBeforeStart`,
+ * a return to the start line resets the track, which discards a warm-up.
  */
 export const advanceProgress = (
   route: RouteIndex,
   track: Track | null,
-  fix: TimedPlace,
-  beforeGun: boolean = false,
+  fix: TimedPosition,
+  isBeforeStart: boolean = false,
 ): Progress => {
-  const near = route.around(fix, SLACK_M);
-  const isDetour = near.offsetM > DETOUR_M;
-  const before = track ? track.candidates.map(unpackCandidate) : [];
+  const match = route.findProjections(fix, MATCH_TOLERANCE_M);
+  const isDetour = match.offsetM > MAX_MATCH_OFFSET_M;
+  const parents = track ? track.candidates.map(unpackCandidate) : [];
 
-  if (!track || before.length === 0) {
-    const atStart = candidateAtStart(route, fix, near.approaches);
-    const first = atStart
-      ? [atStart]
-      : shortlist(candidatesMidCourse(near.approaches, near.offsetM));
-    const progress = conclude(route, fix, near, first, NO_PACE);
-    // Someone on their way to the course has no history on it yet.
-    return isDetour && !atStart
-      ? {...progress, track: {...progress.track, candidates: []}}
-      : progress;
-  }
-
-  const move = moveBetween(track, fix);
-  if (beforeGun || before[0].progressM <= START_LINE_M) {
-    const atStart = candidateAtStart(route, fix, near.approaches);
-    if (atStart) {
-      return conclude(route, fix, near, [atStart], NO_PACE);
+  if (!track || parents.length === 0) {
+    const startCandidate = candidateAtStart(route, fix, match.projections);
+    const candidates = startCandidate
+      ? [startCandidate]
+      : candidatesMidCourse(match.projections, match.offsetM);
+    const progress = buildProgress(
+      route,
+      fix,
+      match,
+      toInitialUpdates(candidates),
+      INITIAL_PACE,
+    );
+    // The track has no candidates until the runner first reaches the route.
+    if (isDetour && !startCandidate) {
+      progress.track.candidates = [];
     }
+    return progress;
   }
 
-  const finish = finishCrossed(route, track, fix, move);
-  const passes = isDetour ? [] : near.approaches;
-  let steps = stepCandidates(before, passes, near.offsetM, move);
-  if (
-    finish &&
-    !steps.some(
-      ({alongM, candidate}) =>
-        alongM !== null && candidate.progressM > before[0].progressM - SLACK_M,
-    )
-  ) {
-    steps = stepCandidates(before, [...passes, finish], 0, move);
+  const movement = measureMovement(track, fix);
+  const [best] = parents;
+  const isAtStart =
+    best.progressM <= START_LINE_M &&
+    best.unmatchedM < 4 * START_AREA_M &&
+    movement.displacementM < 2 * START_LINE_M;
+  const startCandidate =
+    (isBeforeStart || isAtStart) &&
+    candidateAtStart(route, fix, match.projections);
+  if (startCandidate) {
+    return buildProgress(
+      route,
+      fix,
+      match,
+      toInitialUpdates([startCandidate]),
+      INITIAL_PACE,
+    );
   }
-  const candidates = shortlist(steps.map(step => step.candidate));
-  const alongM =
-    steps.find(step => step.candidate === candidates[0])?.alongM ?? null;
-  const pace =
-    alongM === null
-      ? track.pace
-      : nextPace(
-          track.pace,
-          route,
-          candidates[0].progressM,
-          alongM,
-          move.seconds,
-        );
-  return conclude(route, fix, near, candidates, pace);
+
+  const projections = isDetour ? [] : match.projections;
+  let updates = advanceCandidates(
+    parents,
+    projections,
+    match.offsetM,
+    movement,
+  );
+  if (hasOvershotFinish(route, best, fix, movement, updates)) {
+    const finish = {progressM: route.lengthM, offsetM: 0};
+    const expectedM = Math.max(1, route.lengthM - best.progressM);
+    updates = advanceCandidates(
+      parents,
+      [...projections, finish],
+      match.offsetM,
+      {...movement, expectedM},
+    );
+  }
+
+  const [{candidate, parent, projection}] = updates;
+  const isContinuous =
+    parent &&
+    projection &&
+    parent.unmatchedM === 0 &&
+    candidate.skippedM <= parent.skippedM;
+  const pace = isContinuous
+    ? updatePace(track.pace, route, {
+        toM: candidate.progressM,
+        deltaM: candidate.progressM - parent.progressM,
+        durationS: movement.durationS,
+        isStationary: candidate.model === STATIONARY,
+      })
+    : track.pace;
+  return buildProgress(route, fix, match, updates, pace);
 };
 
-/** Moves a track on to another route, keeping the lap and the distance covered. */
-export const carryProgressOver = (
-  route: RouteIndex,
-  track: Track,
-): Progress => {
-  const [old] = track.candidates.map(unpackCandidate);
-  if (!old || old.progressM <= START_LINE_M) {
+/** Transfers `track` to a replacement route, keeping the lap and the distance covered. */
+export const transferProgress = (route: RouteIndex, track: Track): Progress => {
+  const [best] = track.candidates.map(unpackCandidate);
+  if (!best || best.progressM <= START_LINE_M) {
     return advanceProgress(route, null, track);
   }
-  const near = route.around(track, SLACK_M);
-  const candidates = shortlist(
-    candidatesCarriedOver(route, near.approaches, old),
+  const match = route.findProjections(track, MATCH_TOLERANCE_M);
+  const candidates = candidatesCarriedOver(route, match.projections, best);
+  return buildProgress(
+    route,
+    track,
+    match,
+    toInitialUpdates(candidates),
+    track.pace,
   );
-  return conclude(route, track, near, candidates, track.pace);
 };
 
-/** What holds whichever candidate is right. */
-export type Coverage = {reachedM: number; skippedM: number; liftM: number};
+/** A lower bound on the part of the route that a runner has covered. */
+export type Coverage = {
+  at: number;
+  reachedM: number;
+  skippedM: number;
+  vehicleM: number;
+};
 
-/** The least advanced account that cannot be ruled out, or null before the runner meets the route. */
-export const coverageOf = (track: Track): Coverage | null => {
-  if (track.candidates.length === 0) {
-    return null;
+/** Uses the least advanced plausible candidate. Returns null until the runner reaches the route. */
+export const getCoverage = (track: Track): Coverage | null => {
+  let earliest: Candidate | null = null;
+  for (const stored of track.candidates) {
+    const candidate = unpackCandidate(stored);
+    if (
+      candidate.cost <= PLAUSIBLE_COST &&
+      (!earliest ||
+        candidate.progressM < earliest.progressM - MIN_OPTION_SEPARATION_M)
+    ) {
+      earliest = candidate;
+    }
   }
-  const candidates = plausible(track.candidates.map(unpackCandidate));
-  const {progressM, skippedM} = candidates.reduce((a, b) =>
-    b.progressM < a.progressM - SAME_OPTION_M ? b : a,
+  return (
+    earliest && {
+      at: track.at,
+      reachedM: earliest.progressM,
+      skippedM: earliest.skippedM,
+      vehicleM: getVehicleDistanceM(track.pace),
+    }
   );
-  return {reachedM: progressM, skippedM, liftM: liftedM(track.pace)};
 };

@@ -3,45 +3,47 @@ import type {RoutePoint} from '../api/routes';
 import {EARTH_RADIUS_M} from '../geo';
 import type {LatLon} from '../geo';
 import {
-  arcBetween,
-  chordToArcM,
-  chordToSurfaceM,
-  dot,
-  isBeside,
-  placeOnArc,
-  shareAlongArc,
+  createArc,
+  getArcBoundsM,
+  getChordDistanceM,
+  getDotProduct,
+  getProjectionFraction,
+  hasInteriorProjection,
+  interpolateArc,
+  toSurfaceDistanceM,
   toVector,
 } from './arc';
-import type {Arc, Vector} from './arc';
+import type {Vector} from './arc';
 import type {CoursePoint} from './buildRoute';
-import {MAX_BULGE_M, spansOf} from './spans';
+import {MAX_SPAN_DEVIATION_M, buildSpans, getSpanDistanceM} from './spans';
 import type {Span} from './spans';
 
-/** The route comes within `offsetM` of a place at `progressM` from its start. */
-export type Pass = {progressM: number; offsetM: number};
+/** A point of the route, `progressM` from its start and `offsetM` from the queried position. */
+export type Projection = {progressM: number; offsetM: number};
 
-export type Surroundings = {
+export type RouteMatch = {
   /** The exact distance to the nearest segment. */
   offsetM: number;
-  /** Each point where the route stops nearing the place and draws away, in route order. */
-  approaches: Pass[];
+  /** The local minima of the distance to the route, in route order. Never empty. */
+  projections: Projection[];
 };
 
-/** Most fixes are this near the route, and need only one search. */
-const USUAL_OFFSET_M = 30;
+/** Most fixes are within this distance of the route, and need only one tree query. */
+const TYPICAL_OFFSET_M = 30;
 
-/** The least and most that an arc reaches along an axis, in metres. */
-const extent = (arc: Arc, axis: Vector, marginM: number): [number, number] => {
-  const middleM = dot(arc.middle, axis) * EARTH_RADIUS_M;
-  const half = Math.abs(dot(arc.heading, axis)) * arc.sin + 1 - arc.cos;
-  const halfM = half * EARTH_RADIUS_M + marginM;
-  return [middleM - halfM, middleM + halfM];
+type SearchResult = {
+  /** Ascending. */
+  spanIndexes: Int32Array;
+  /** The chord distance to each span's arc. */
+  chordsM: number[];
+  /** The chord distance to the nearest segment. */
+  minChordM: number;
 };
 
 /**
- * A route made ready for questions. The tree holds its shadow on the plane that
- * touches the Earth at its middle. A shadow is never longer than what casts it, so
- * a search there misses nothing, and what it finds is then measured on the sphere.
+ * A spatial index of a route. The R-tree holds its orthographic projection onto the tangent
+ * plane at its middle point. That projection never increases a distance, so a query has no
+ * false negatives, and its results are then measured on the sphere.
  */
 export class RouteIndex {
   readonly lengthM: number;
@@ -53,70 +55,72 @@ export class RouteIndex {
   private readonly east: Vector;
   private readonly north: Vector;
   private readonly up: Vector;
-  private readonly lowestM: number;
+  /** The route's minimum coordinate on the `up` axis. */
+  private readonly minUpM: number;
 
   constructor(points: RoutePoint[]) {
     this.points = points;
     this.start = points[0];
     this.finish = points[points.length - 1];
     this.lengthM = points[points.length - 1].distanceM;
-    this.spans = spansOf(points);
+    this.spans = buildSpans(points);
 
     const {lat, lon} = points[points.length >> 1];
     this.up = toVector({lat, lon});
     this.north = toVector({lat: lat + 90, lon});
     this.east = toVector({lat: 0, lon: lon + 90});
-    this.lowestM = Infinity;
+    this.minUpM = Infinity;
     this.tree = new Flatbush(this.spans.length);
-    for (const {arc, bulgeM} of this.spans) {
-      const [minX, maxX] = extent(arc, this.east, bulgeM);
-      const [minY, maxY] = extent(arc, this.north, bulgeM);
+    for (const {arc, deviationM} of this.spans) {
+      const [minX, maxX] = getArcBoundsM(arc, this.east, deviationM);
+      const [minY, maxY] = getArcBoundsM(arc, this.north, deviationM);
+      const [minUpM] = getArcBoundsM(arc, this.up, deviationM);
       this.tree.add(minX, minY, maxX, maxY);
-      this.lowestM = Math.min(this.lowestM, extent(arc, this.up, bulgeM)[0]);
+      this.minUpM = Math.min(this.minUpM, minUpM);
     }
     this.tree.finish();
   }
 
-  /** Metres to the nearest segment. */
-  distanceTo(place: LatLon): number {
-    return this.around(place, 0).offsetM;
+  /** The distance from `position` to the nearest segment. */
+  getDistanceM(position: LatLon): number {
+    return toSurfaceDistanceM(
+      this.searchSpans(toVector(position), 0).minChordM,
+    );
   }
 
-  /** The nearest segment, and each stretch that is at most `slackM` further. */
-  around(place: LatLon, slackM: number): Surroundings {
-    const vector = toVector(place);
-    const x = dot(vector, this.east) * EARTH_RADIUS_M;
-    const y = dot(vector, this.north) * EARTH_RADIUS_M;
-    const marginM = slackM + 2 * MAX_BULGE_M;
-    const boxM = USUAL_OFFSET_M + marginM;
-    let found = this.tree.search(x - boxM, y - boxM, x + boxM, y + boxM);
-    let chordM = this.shortestChordM(vector, found);
-    if (chordM > USUAL_OFFSET_M) {
-      const atMostM =
-        marginM +
-        Math.min(
-          chordM,
-          this.shortestChordM(vector, this.tree.neighbors(x, y, 1)),
-        );
-      const belowM = Math.max(
-        0,
-        this.lowestM - dot(vector, this.up) * EARTH_RADIUS_M,
-      );
-      const radiusM = Math.sqrt(atMostM * atMostM - belowM * belowM);
-      found = this.tree.neighbors(x, y, Infinity, radiusM);
-      chordM = this.shortestChordM(vector, found);
+  /** Projects `position` onto every part of the route that is at most `toleranceM` further than the nearest. */
+  findProjections(position: LatLon, toleranceM: number): RouteMatch {
+    const vector = toVector(position);
+    const marginM = toleranceM + 2 * MAX_SPAN_DEVIATION_M;
+    const {spanIndexes, chordsM, minChordM} = this.searchSpans(vector, marginM);
+    const projections: Projection[] = [];
+    for (let i = 0; i < spanIndexes.length; i++) {
+      if (chordsM[i] > minChordM + marginM) {
+        continue;
+      }
+      const {arc, fromM, toM} = this.spans[spanIndexes[i]];
+      const hasPrevious = i > 0 && spanIndexes[i - 1] === spanIndexes[i] - 1;
+      const hasNext =
+        i + 1 < spanIndexes.length && spanIndexes[i + 1] === spanIndexes[i] + 1;
+      const isLocalMinimum =
+        (!hasPrevious || chordsM[i - 1] > chordsM[i]) &&
+        (!hasNext || chordsM[i + 1] >= chordsM[i]);
+      // The two legs of a hairpin are adjacent spans, and each needs a projection.
+      if (isLocalMinimum || hasInteriorProjection(vector, arc)) {
+        projections.push({
+          progressM: fromM + (toM - fromM) * getProjectionFraction(vector, arc),
+          offsetM: toSurfaceDistanceM(chordsM[i]),
+        });
+      }
     }
-    return {
-      offsetM: chordToSurfaceM(chordM),
-      approaches: this.approaches(vector, found, chordM + marginM),
-    };
+    return {offsetM: toSurfaceDistanceM(minChordM), projections};
   }
 
   /** One pass for each time that the route comes within `radiusM`, in route order. */
-  passesNear(place: LatLon, radiusM: number): Pass[] {
-    const passes: Pass[] = [];
+  passesNear(place: LatLon, radiusM: number): Projection[] {
+    const passes: Projection[] = [];
     let previousM = -Infinity;
-    for (const pass of this.around(place, radiusM).approaches) {
+    for (const pass of this.findProjections(place, radiusM).projections) {
       if (pass.offsetM > radiusM) {
         continue;
       }
@@ -149,7 +153,10 @@ export class RouteIndex {
       stepM > 0
         ? Math.max(0, Math.min(1, (distanceM - from.distanceM) / stepM))
         : 0;
-    const place = placeOnArc(arcBetween(toVector(from), toVector(to)), share);
+    const place = interpolateArc(
+      createArc(toVector(from), toVector(to)),
+      share,
+    );
     return from.ele === undefined || to.ele === undefined
       ? place
       : {
@@ -159,46 +166,58 @@ export class RouteIndex {
         };
   }
 
-  private shortestChordM(vector: Vector, found: number[]): number {
-    let shortestM = Infinity;
-    for (const i of found) {
-      const {arc, bulgeM} = this.spans[i];
-      shortestM = Math.min(shortestM, chordToArcM(vector, arc) + bulgeM);
+  /** Returns a superset of the spans that are at most `marginM` further than the nearest. */
+  private searchSpans(vector: Vector, marginM: number): SearchResult {
+    const x = getDotProduct(vector, this.east) * EARTH_RADIUS_M;
+    const y = getDotProduct(vector, this.north) * EARTH_RADIUS_M;
+    const halfWidthM = TYPICAL_OFFSET_M + marginM;
+    const nearby = this.measureSpans(
+      vector,
+      this.tree.search(
+        x - halfWidthM,
+        y - halfWidthM,
+        x + halfWidthM,
+        y + halfWidthM,
+      ),
+    );
+    if (nearby.minChordM <= TYPICAL_OFFSET_M) {
+      return nearby;
     }
-    for (const i of found) {
-      const {arc, bulgeM, steps} = this.spans[i];
-      if (steps.length > 1 && chordToArcM(vector, arc) - bulgeM < shortestM) {
-        for (const step of steps) {
-          shortestM = Math.min(shortestM, chordToArcM(vector, step));
-        }
-      }
-    }
-    return shortestM;
+    const estimate =
+      nearby.spanIndexes.length > 0
+        ? nearby
+        : this.measureSpans(vector, this.tree.neighbors(x, y, 1));
+    const upperBoundM = estimate.minChordM + marginM + 1;
+    // The component along `up` is not in the plane, so it shrinks the search radius.
+    const verticalM = Math.max(
+      0,
+      this.minUpM - getDotProduct(vector, this.up) * EARTH_RADIUS_M,
+    );
+    const radiusM = Math.sqrt(upperBoundM ** 2 - verticalM ** 2);
+    return this.measureSpans(
+      vector,
+      this.tree.neighbors(x, y, Infinity, radiusM),
+    );
   }
 
-  private approaches(vector: Vector, found: number[], withinM: number): Pass[] {
-    const inOrder = new Int32Array(found).sort();
-    const passes: Pass[] = [];
-    let beforeM = Infinity;
-    let chordM = chordToArcM(vector, this.spans[inOrder[0]].arc);
-    for (let k = 0; k < inOrder.length; k++) {
-      const isLast = k + 1 === inOrder.length;
-      const nextM = isLast
-        ? Infinity
-        : chordToArcM(vector, this.spans[inOrder[k + 1]].arc);
-      const joinsNext = !isLast && inOrder[k + 1] === inOrder[k] + 1;
-      const {arc, fromM, toM} = this.spans[inOrder[k]];
-      const isDip = chordM < beforeM && !(joinsNext && nextM < chordM);
-      // Both arms of a hairpin count, though one is the other's neighbour.
-      if (chordM <= withinM && (isDip || isBeside(vector, arc))) {
-        passes.push({
-          progressM: fromM + (toM - fromM) * shareAlongArc(vector, arc),
-          offsetM: chordToSurfaceM(chordM),
-        });
-      }
-      beforeM = joinsNext ? chordM : Infinity;
-      chordM = nextM;
+  private measureSpans(
+    vector: Vector,
+    unsortedIndexes: number[],
+  ): SearchResult {
+    const spanIndexes = new Int32Array(unsortedIndexes).sort();
+    const chordsM: number[] = [];
+    let minChordM = Infinity;
+    for (let i = 0; i < spanIndexes.length; i++) {
+      const {arc, deviationM} = this.spans[spanIndexes[i]];
+      chordsM.push(getChordDistanceM(vector, arc));
+      minChordM = Math.min(minChordM, chordsM[i] + deviationM);
     }
-    return passes;
+    for (let i = 0; i < spanIndexes.length; i++) {
+      const span = this.spans[spanIndexes[i]];
+      if (chordsM[i] - span.deviationM < minChordM) {
+        minChordM = getSpanDistanceM(vector, span, minChordM);
+      }
+    }
+    return {spanIndexes, chordsM, minChordM};
   }
 }

@@ -1,5 +1,10 @@
 import type {RoutePoint} from '../api/routes';
-import {arcBetween, chordToArcM, shareAlongArc, toVector} from './arc';
+import {
+  createArc,
+  getChordDistanceM,
+  getProjectionFraction,
+  toVector,
+} from './arc';
 import {splitAtGaps} from './buildRoute';
 
 const SIDEWAYS_M = 4.5;
@@ -17,7 +22,7 @@ const simplifySegment = (points: RoutePoint[]): RoutePoint[] => {
   const keepUpTo = (first: number, last: number): void => {
     const from = points[first];
     const to = points[last];
-    const arc = arcBetween(vectors[first], vectors[last]);
+    const arc = createArc(vectors[first], vectors[last]);
     const lengthM = to.distanceM - from.distanceM;
     let worst = first;
     let worstError = 1;
@@ -29,9 +34,10 @@ const simplifySegment = (points: RoutePoint[]): RoutePoint[] => {
           ? 0
           : ele - from.ele - ((to.ele - from.ele) * alongM) / (lengthM || 1);
       const error = Math.max(
-        chordToArcM(vectors[i], arc) / SIDEWAYS_M,
+        getChordDistanceM(vectors[i], arc) / SIDEWAYS_M,
         Math.abs(heightErrorM) / ELEVATION_M,
-        Math.abs(shareAlongArc(vectors[i], arc) * lengthM - alongM) / ALONG_M,
+        Math.abs(getProjectionFraction(vectors[i], arc) * lengthM - alongM) /
+          ALONG_M,
       );
       if (error > worstError) {
         worst = i;

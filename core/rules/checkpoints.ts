@@ -3,29 +3,31 @@ import type {LiveRunner} from '../api/live';
 import type {Coverage} from '../route/progress';
 import {isStillOut} from './raceStatus';
 
-/** Someone who stops this far short of a checkpoint has reached it. */
-const REACH_M = 30;
-/** A checkpoint on the start line is passed by leaving, not by waiting there. */
-const CLEAR_OF_START_M = 50;
+/** A runner who stops within this distance before a checkpoint has reached it. */
+const ARRIVAL_TOLERANCE_M = 40;
+/** A runner who is this far beyond the start line or a checkpoint has left it. */
+const DEPARTURE_DISTANCE_M = 100;
 
-type Reach = Coverage & {at: number};
-
-/** The checkpoints reached between two fixes. One that a short cut left out is not. */
-export const passagesBetween = (
+/** Returns the checkpoints reached between `from` and `to`, excluding those in a skipped section. */
+export const findPassages = (
   checkpoints: Pick<Checkpoint, 'id' | 'distanceM'>[],
-  from: Reach,
-  to: Reach,
+  from: Coverage,
+  to: Coverage,
 ): {checkpointId: string; passedAt: number}[] => {
   const passages = [];
-  const afterM = from.reachedM + Math.max(0, to.skippedM - from.skippedM);
+  const coveredFromM = from.reachedM + Math.max(0, to.skippedM - from.skippedM);
   for (const {id, distanceM} of checkpoints) {
-    const lineM = Math.max(CLEAR_OF_START_M, distanceM - REACH_M);
-    if (afterM < lineM && lineM <= to.reachedM) {
-      const share = (distanceM - from.reachedM) / (to.reachedM - from.reachedM);
+    const thresholdM = Math.max(
+      DEPARTURE_DISTANCE_M,
+      distanceM - ARRIVAL_TOLERANCE_M,
+    );
+    if (coveredFromM < thresholdM && thresholdM <= to.reachedM) {
+      const fraction =
+        (distanceM - from.reachedM) / (to.reachedM - from.reachedM);
       passages.push({
         checkpointId: id,
         passedAt: Math.round(
-          from.at + (to.at - from.at) * Math.max(0, Math.min(1, share)),
+          from.at + (to.at - from.at) * Math.max(0, Math.min(1, fraction)),
         ),
       });
     }
@@ -57,7 +59,10 @@ export const checkpointStanding = (
   if (!isStillOut(runner.raceStatus)) {
     return runner.raceStatus === 'finished' ? 'passed' : 'not_coming';
   }
-  if ((runner.fix?.progressM ?? 0) > checkpoint.distanceM + CLEAR_OF_START_M) {
+  if (
+    (runner.fix?.progressM ?? 0) >
+    checkpoint.distanceM + DEPARTURE_DISTANCE_M
+  ) {
     return 'passed';
   }
   return now > cutoffAt ? 'past_cutoff' : 'to_come';

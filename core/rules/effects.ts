@@ -1,11 +1,11 @@
 import type {RaceStatus} from '../api/participants';
-import {recentSpeedMs} from '../route/pace';
+import {getRecentSpeedMs} from '../route/pace';
 import type {Position, RuleAlertType, RunnerState} from './runnerState';
 
 export type AlertPlace = {
   lat: number;
   lon: number;
-  accuracyM: number;
+  accuracyM: number | null;
   positionAt: number;
   progressM: number | null;
   paceMs: number | null;
@@ -43,6 +43,6 @@ export const alertPlaceOf = (
         accuracyM: position.accuracyM,
         positionAt: position.at,
         progressM: position.progressM,
-        paceMs: (state.track && recentSpeedMs(state.track.pace)) || null,
+        paceMs: (state.track && getRecentSpeedMs(state.track.pace)) || null,
       }
     : null;

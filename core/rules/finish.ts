@@ -1,5 +1,5 @@
 import {metresBetween} from '../geo';
-import type {Coverage, TimedPlace} from '../route/progress';
+import type {Coverage, TimedPosition} from '../route/progress';
 import type {RouteIndex} from '../route/routeIndex';
 
 /** GPS cannot tell this from the line itself. */
@@ -13,12 +13,12 @@ const allowanceM = (lengthM: number): number =>
   Math.min(Math.max(250, 0.02 * lengthM), 0.1 * lengthM, 2000);
 
 const hasCovered = (
-  {reachedM, skippedM, liftM}: Coverage,
+  {reachedM, skippedM, vehicleM}: Coverage,
   lengthM: number,
   shortByM: number,
 ): boolean =>
   reachedM >= lengthM - Math.min(shortByM, lengthM / 10) &&
-  skippedM + liftM <= allowanceM(lengthM);
+  skippedM + vehicleM <= allowanceM(lengthM);
 
 export const hasFinished = (coverage: Coverage, lengthM: number): boolean =>
   hasCovered(coverage, lengthM, AT_THE_LINE_M);
@@ -31,8 +31,8 @@ export const hasFinishedOnStop = (
 /** When the line was crossed, between the fixes on each side of it. */
 export const timeAtTheLine = (
   route: RouteIndex,
-  before: TimedPlace,
-  after: TimedPlace,
+  before: TimedPosition,
+  after: TimedPosition,
 ): number => {
   const toLineM = metresBetween(before, route.finish);
   const wholeM = toLineM + metresBetween(route.finish, after);

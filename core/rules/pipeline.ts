@@ -1,13 +1,13 @@
-import {coverageOf} from '../route/progress';
+import {getCoverage} from '../route/progress';
 import type {Progress} from '../route/progress';
-import {passagesBetween} from './checkpoints';
+import {findPassages} from './checkpoints';
 import type {Outcome} from './effects';
 import {hasFinished, timeAtTheLine} from './finish';
 import {nextStillness} from './notMoving';
 import {isAccurate, nextOffRoute} from './offRoute';
 import {checkPoint} from './pointCheck';
 import type {Fix, Rejection} from './pointCheck';
-import {locate, positionOf} from './position';
+import {matchFix, toPosition, previewPosition} from './position';
 import {afterFinish, afterReaching} from './raceStatus';
 import {settleAlerts} from './runnerAlerts';
 import {highestSeqSeen} from './runnerState';
@@ -91,16 +91,12 @@ const followCourse = (
 ): void => {
   const before = state.track;
   state.track = track;
-  const from = before && coverageOf(before);
-  const to = coverageOf(track);
+  const from = before && getCoverage(before);
+  const to = getCoverage(track);
   if (!race.route || !from || !to || now < race.startsAt) {
     return;
   }
-  for (const passage of passagesBetween(
-    race.checkpoints,
-    {...from, at: before.at},
-    {...to, at: track.at},
-  )) {
+  for (const passage of findPassages(race.checkpoints, from, to)) {
     effects.push({kind: 'passage', ...passage});
   }
   state.standing = afterReaching(
@@ -126,8 +122,8 @@ const watchStillness = ({state, race, now}: Turn, fix: Fix): void => {
 
 /** The steps that each new point goes through. */
 const processFix = (turn: Turn, fix: Fix): Position => {
-  const progress = locate(turn, fix);
-  const position = positionOf(fix, progress);
+  const progress = matchFix(turn, fix);
+  const position = toPosition(fix, progress);
   noteContact(turn, fix);
   moveMarker(turn, position);
   if (progress && isAccurate(fix.accuracyM)) {
@@ -137,17 +133,6 @@ const processFix = (turn: Turn, fix: Fix): Position => {
   watchStillness(turn, fix);
   turn.state.seq = fix.seq;
   return position;
-};
-
-/** The newest point of a backlog moves the marker, and advances no rule. */
-const previewFix = (turn: Turn, fix: Fix): void => {
-  const progress = locate(turn, fix);
-  const position = positionOf(fix, progress);
-  if (progress && progress.offsetM > turn.race.offRouteThresholdM) {
-    position.unjudged = true;
-  }
-  noteContact(turn, fix);
-  moveMarker(turn, position);
 };
 
 /** Duplicates and late points change nothing here. Storing them is the server's job. */
@@ -172,6 +157,7 @@ export const applyUpload = (
       }
     }
     if (latest && latest.seq > highestSeqSeen(turn.state)) {
-      previewFix(turn, latest);
+      noteContact(turn, latest);
+      previewPosition(turn, latest);
     }
   });

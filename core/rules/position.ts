@@ -1,27 +1,33 @@
 import {metresBetween} from '../geo';
 import {advanceProgress} from '../route/progress';
-import type {Progress} from '../route/progress';
+import type {Progress, TimedPosition} from '../route/progress';
 import {FINISH_AREA_M} from './finish';
-import type {Fix} from './pointCheck';
 import {raceStatusOf} from './raceStatus';
 import type {Position} from './runnerState';
 import type {Turn} from './turn';
 
-/** Where a fix falls on the runner's route, if there is one. Changes nothing. */
-export const locate = ({state, race, now}: Turn, fix: Fix): Progress | null => {
+/** Matches `fix` to the runner's route without changing `state`. Returns null if there is no route. */
+export const matchFix = (
+  {state, race, now}: Turn,
+  fix: TimedPosition,
+): Progress | null => {
   if (!race.route) {
     return null;
   }
   const {index} = race.route;
   const {track, standing} = state;
-  const isHome =
+  const isFinished =
     standing.finishedAt !== undefined && raceStatusOf(standing) === 'finished';
-  // A finisher who strolls about is not on another lap.
-  if (track && isHome && metresBetween(fix, index.finish) <= FINISH_AREA_M) {
+  // Movement inside the finish area must not match another lap.
+  if (
+    track &&
+    isFinished &&
+    metresBetween(fix, index.finish) <= FINISH_AREA_M
+  ) {
     const progressM = Math.round(index.lengthM);
     return {
       track,
-      offsetM: index.distanceTo(fix),
+      offsetM: index.getDistanceM(fix),
       progressM,
       optionsM: [progressM],
     };
@@ -29,7 +35,12 @@ export const locate = ({state, race, now}: Turn, fix: Fix): Progress | null => {
   return advanceProgress(index, track ?? null, fix, now < race.startsAt);
 };
 
-export const positionOf = (fix: Fix, progress: Progress | null): Position => ({
+type UnmatchedFix = Omit<Position, 'progressM' | 'offsetM'>;
+
+export const toPosition = (
+  fix: UnmatchedFix,
+  progress: Progress | null,
+): Position => ({
   seq: fix.seq,
   at: fix.at,
   lat: fix.lat,
@@ -44,3 +55,13 @@ export const positionOf = (fix: Fix, progress: Progress | null): Position => ({
       ? progress.optionsM.slice(1)
       : undefined,
 });
+
+/** Moves the marker to a `fix` that is newer than every processed fix, without advancing any rule. */
+export const previewPosition = (turn: Turn, fix: UnmatchedFix): void => {
+  const progress = matchFix(turn, fix);
+  const position = toPosition(fix, progress);
+  if (progress && progress.offsetM > turn.race.offRouteThresholdM) {
+    position.unjudged = true;
+  }
+  turn.state.position = position;
+};

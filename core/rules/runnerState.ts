@@ -26,7 +26,9 @@ export type Race = {
 };
 
 /** The newest fix, placed on the route. */
-export type Position = Fix & {
+export type Position = Omit<Fix, 'accuracyM'> & {
+  /** Null for an SOS fix that was sent without an accuracy. */
+  accuracyM: number | null;
   progressM: number | null;
   /** To the nearest segment. */
   offsetM: number | null;

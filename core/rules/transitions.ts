@@ -1,6 +1,10 @@
+import type {SosRequest} from '../api/alerts';
 import type {RaceStatus} from '../api/participants';
 import type {Outcome} from './effects';
 import {OFF_ROUTE_START} from './offRoute';
+import {isNullIsland, trueTime} from './pointCheck';
+import {previewPosition} from './position';
+import {highestSeqSeen} from './runnerState';
 import type {Race, RunnerState} from './runnerState';
 import {staleAt} from './staleness';
 import {takeTurn} from './turn';
@@ -58,6 +62,35 @@ export const applyDeviceReset = (
   takeTurn(before, race, now, 'tracking', ({state}) => {
     state.phone = 'registered';
     state.stale = undefined;
+  });
+
+/** Moves the marker to the fix of an SOS if that is the newest, in any phone state. */
+export const applySosFix = (
+  before: RunnerState,
+  race: Race,
+  now: number,
+  {lat, lon, accuracyM, positionAt}: SosRequest,
+): Outcome =>
+  takeTurn(before, race, now, 'tracking', turn => {
+    const {position} = before;
+    const at = positionAt ? trueTime(Date.parse(positionAt), now) : now;
+    if (
+      lat === undefined ||
+      lon === undefined ||
+      isNullIsland(lat, lon) ||
+      (position && at < position.at)
+    ) {
+      return;
+    }
+    previewPosition(turn, {
+      seq: highestSeqSeen(before),
+      at,
+      lat,
+      lon,
+      accuracyM: accuracyM ?? null,
+      speedMs: null,
+      battery: position?.battery ?? null,
+    });
   });
 
 /** Null undoes what staff set, and tracking decides again. */

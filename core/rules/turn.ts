@@ -1,12 +1,12 @@
 import {
   advanceProgress,
-  carryProgressOver,
-  coverageOf,
+  transferProgress,
+  getCoverage,
 } from '../route/progress';
 import type {Outcome, StatusCause} from './effects';
 import {hasFinishedOnStop} from './finish';
 import {OFF_ROUTE_START} from './offRoute';
-import {locate, positionOf} from './position';
+import {matchFix, toPosition} from './position';
 import {afterFinish, raceStatusOf} from './raceStatus';
 import {settleAlerts} from './runnerAlerts';
 import {highestSeqSeen} from './runnerState';
@@ -14,6 +14,25 @@ import type {Race, RunnerState} from './runnerState';
 
 /** One transition under way. `state` is a shallow copy, whose fields the steps replace. */
 export type Turn = Outcome & {race: Race; now: number};
+
+/** Lists every field, so that all copies share one hidden class and property access stays monomorphic. */
+const copyState = (
+  state: RunnerState,
+): RunnerState & Record<keyof RunnerState, unknown> => ({
+  v: state.v,
+  phone: state.phone,
+  standing: state.standing,
+  seq: state.seq,
+  offRoute: state.offRoute,
+  heardAt: state.heardAt,
+  stale: state.stale,
+  position: state.position,
+  routeId: state.routeId,
+  reroutedAt: state.reroutedAt,
+  track: state.track,
+  still: state.still,
+  alerts: state.alerts,
+});
 
 /** Notices a replaced route or a move to another course. */
 const followRoute = (turn: Turn): void => {
@@ -29,12 +48,12 @@ const followRoute = (turn: Turn): void => {
   }
   state.track = route
     ? (track
-        ? carryProgressOver(route.index, track)
+        ? transferProgress(route.index, track)
         : advanceProgress(route.index, null, position)
       ).track
     : undefined;
-  const progress = locate(turn, position);
-  state.position = positionOf(position, progress);
+  const progress = matchFix(turn, position);
+  state.position = toPosition(position, progress);
   state.reroutedAt = undefined;
   if (!progress) {
     state.offRoute = OFF_ROUTE_START;
@@ -62,7 +81,7 @@ const settleStanding = ({state, race, now}: Turn): void => {
     !standing.byStaff &&
     raceStatusOf(standing) === 'on_course'
   ) {
-    const coverage = coverageOf(track);
+    const coverage = getCoverage(track);
     if (
       coverage &&
       state.offRoute.status === 'on' &&
@@ -81,7 +100,7 @@ export const takeTurn = (
   cause: StatusCause,
   change: (turn: Turn) => void,
 ): Outcome => {
-  const turn: Turn = {state: {...before}, effects: [], race, now};
+  const turn: Turn = {state: copyState(before), effects: [], race, now};
   const {state, effects} = turn;
   followRoute(turn);
   settleStanding(turn);

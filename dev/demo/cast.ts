@@ -61,6 +61,6 @@ const notable: Part[] = [
 
 /** In bib order, with the notable parts spread among the ordinary ones. */
 export const cast: Part[] = [
-  ...several(SPARE_ENTRANTS, () => ({staysHome: 'not_joined'})),
   ...several(ENTRANTS - SPARE_ENTRANTS, i => notable[i / 4] ?? {}),
+  ...several(SPARE_ENTRANTS, () => ({staysHome: 'not_joined'})),
 ];

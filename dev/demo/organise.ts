@@ -169,6 +169,6 @@ export const recordCommitteeWork = async (
     }
   }
   await director.post(`/events/${id}/codes/send`, {
-    participantIds: [entrants[0].id],
+    participantIds: [entrants.at(-1)!.id],
   });
 };

@@ -56,7 +56,7 @@ export const createRouteCheck = (engine: Engine): RouteCheck => {
     },
     check: position => {
       if (route) {
-        const routeDistanceM = route.index.distanceTo(position);
+        const routeDistanceM = route.index.getDistanceM(position);
         offRoute = nextOffRoute(
           offRoute,
           routeDistanceM,
