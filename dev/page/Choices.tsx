@@ -4,7 +4,7 @@ type ChoicesProps<Value extends string> = {
   label: string;
   options: Record<Value, string>;
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 };
 
 const Choices = <Value extends string>({

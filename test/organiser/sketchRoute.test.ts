@@ -20,9 +20,9 @@ test('a square course is drawn square, north up and inside the picture, anywhere
 
       expect((finish.x - start.x) / (start.y - finish.y)).toBeCloseTo(1, 2);
       expect(
-        0 < start.x && start.x < finish.x && finish.x < SKETCH_SIZE.width,
+        start.x > 0 && start.x < finish.x && finish.x < SKETCH_SIZE.width,
       ).toBe(true);
-      expect(0 < finish.y && start.y < SKETCH_SIZE.height).toBe(true);
+      expect(finish.y > 0 && start.y < SKETCH_SIZE.height).toBe(true);
     }),
     {seed: 1, examples: [[-16.8, 179.99]]},
   );

@@ -7,16 +7,20 @@ import {consoleFrame, mapPath} from './consoleFrame';
 
 type ConsolePaneProps = {eventId: string};
 
-const ROOMY = {width: WIDE_FROM + 180, height: 660};
-const SMALLEST_READABLE = 0.7;
+const PREFERRED_CONSOLE_SIZE = {width: 1280, height: 660};
+const MIN_READABLE_SCALE = 0.7;
 
 /** Shrinks the console into its wide layout, where that leaves it readable. */
 const scaleFor = ({width, height}: Size): number =>
-  width / WIDE_FROM <= SMALLEST_READABLE
+  width / WIDE_FROM <= MIN_READABLE_SCALE
     ? 1
     : Math.max(
-        SMALLEST_READABLE,
-        Math.min(1, width / ROOMY.width, height / ROOMY.height),
+        MIN_READABLE_SCALE,
+        Math.min(
+          1,
+          width / PREFERRED_CONSOLE_SIZE.width,
+          height / PREFERRED_CONSOLE_SIZE.height,
+        ),
       );
 
 const ConsolePane = ({eventId}: ConsolePaneProps): ReactElement => (

@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {StackActions} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {ReactElement} from 'react';
@@ -86,7 +87,9 @@ const SignInScreen = ({navigation}: ScreenProps<'SignIn'>): ReactElement => {
         <Button
           kind="link"
           label="I am a participant"
-          onPress={() => navigation.popTo(participantScreen)}
+          onPress={() =>
+            navigation.dispatch(StackActions.popTo(participantScreen))
+          }
         />
       )}
     </Page>

@@ -2,11 +2,18 @@ import AxeBuilder from '@axe-core/playwright';
 import {expect} from '@playwright/test';
 import type {Page} from '@playwright/test';
 
-/** Fails on whatever axe finds against WCAG 2.2 AA. */
-export const expectAccessible = async (page: Page) => {
-  const {violations} = await new AxeBuilder({page})
-    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
-    .analyze();
+const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+/** Asserts that axe finds no WCAG 2.2 AA violation outside the `exclude` CSS selector. */
+export const expectAccessible = async (
+  page: Page,
+  {exclude}: {exclude?: string} = {},
+) => {
+  const axe = new AxeBuilder({page}).withTags(WCAG_AA_TAGS);
+  if (exclude) {
+    axe.exclude(exclude);
+  }
+  const {violations} = await axe.analyze();
   const findings = violations.flatMap(({id, nodes}) =>
     nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`),
   );

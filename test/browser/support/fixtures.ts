@@ -73,6 +73,8 @@ export const test = base.extend<Fixtures>({
         const context = await browser.newContext({
           ...options,
           baseURL: server.url,
+          // Differs from every test event's zone, which exposes formatting in device time.
+          timezoneId: 'America/Los_Angeles',
           permissions: ['clipboard-read', 'clipboard-write'],
         });
         await context.exposeFunction('readServerClock', server.clock.now);

@@ -48,6 +48,11 @@ export class TestPhone {
     await this.launch({initial: await this.state()});
   }
 
+  /** Unmounts the React tree, so that only the tracker runs. `restart` mounts it again. */
+  lock() {
+    return this.page.evaluate(() => window.standIn.lock());
+  }
+
   state() {
     return this.page.evaluate(() => window.standIn.phone.state.getState());
   }

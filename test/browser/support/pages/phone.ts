@@ -10,7 +10,12 @@ import {followServerClock} from './testClock';
 
 declare global {
   interface Window {
-    standIn: {phone: StandInPhone; tracker: Tracker; openedLinks: string[]};
+    standIn: {
+      phone: StandInPhone;
+      tracker: Tracker;
+      openedLinks: string[];
+      lock(): void;
+    };
   }
 }
 
@@ -28,7 +33,7 @@ const tracker = createTracker(ports, api);
 const openedLinks: string[] = [];
 
 void tracker.resume();
-mountApp({
+const reactRoot = mountApp({
   tracker,
   ports: {
     ...createBrowserPorts(location.origin),
@@ -39,4 +44,4 @@ mountApp({
     },
   },
 });
-window.standIn = {phone, tracker, openedLinks};
+window.standIn = {phone, tracker, openedLinks, lock: () => reactRoot.unmount()};
