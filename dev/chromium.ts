@@ -1,7 +1,8 @@
 import type {LaunchOptions} from '@playwright/test';
 import which from 'which';
+import {StartError} from '../server/startError';
 
-const USUAL_PROGRAMS = [
+const DEFAULT_EXECUTABLES = [
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -13,12 +14,12 @@ const USUAL_PROGRAMS = [
 /** Playwright drives the system's browser, and downloads none. */
 export const chromiumLaunchOptions = (): LaunchOptions => {
   const {CHROMIUM_PATH} = process.env;
-  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : USUAL_PROGRAMS)
-    .map(program => which.sync(program, {nothrow: true}))
+  const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : DEFAULT_EXECUTABLES)
+    .map(executable => which.sync(executable, {nothrow: true}))
     .find(Boolean);
   if (!executablePath) {
-    throw new Error(
-      'Chromium was not found, so install it or set CHROMIUM_PATH to its program.',
+    throw new StartError(
+      'Chromium was not found, so install it or set CHROMIUM_PATH to its executable.',
     );
   }
   // Playwright itself turns off updates, sync and background networking.
