@@ -34,3 +34,11 @@ body,
 #root {
   display: flex;
 }
+
+:focus-visible {
+  outline: 2px solid #133e87;
+}
+
+:is(input, textarea):focus-visible {
+  outline-offset: -1px;
+}

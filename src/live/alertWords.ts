@@ -7,6 +7,8 @@ import {
   lengthText,
   routeKmText,
 } from '../../core/format';
+import {metresBetween} from '../../core/geo';
+import type {Runner} from './field';
 import {courseText, joinFacts} from './words';
 
 /** Where the runner was when the alert was raised, and how old that fix is now. */
@@ -30,6 +32,24 @@ export const alertPlaceLines = (
       accuracyM !== null && `±${lengthText(accuracyM)}`,
     ),
   ].filter(Boolean);
+};
+
+/** Shorter distances may be GPS noise. */
+const MIN_MOVEMENT_M = 50;
+
+/** Returns null unless `fix` is newer than the alert's position and well away from it. */
+export const describeMovement = (
+  {lat, lon, positionAt}: Alert,
+  fix: Runner['fix'],
+): string | null => {
+  if (!fix || lat === null || lon === null) {
+    return null;
+  }
+  const distanceM = metresBetween({lat, lon}, fix);
+  const isNewer = positionAt === null || fix.at > Date.parse(positionAt);
+  return isNewer && distanceM >= MIN_MOVEMENT_M
+    ? `Has since moved ${lengthText(distanceM)}`
+    : null;
 };
 
 export const resolutionLines = (alert: Alert, event: RaceEvent): string[] => {

@@ -41,7 +41,7 @@ const blankRunner = (id: string): Runner => ({
  * 60,000 of them every second would stall the screen.
  */
 export class Field {
-  private readonly byId = new Map<string, Runner>();
+  readonly byId = new Map<string, Runner>();
   private inBibOrder: Runner[] | null = null;
 
   /** Returns the ids of those who have been removed since the last one. */
@@ -51,6 +51,7 @@ export class Field {
       removed.delete(entry.id);
       return Object.assign(this.runner(entry.id), entry);
     });
+    removed.forEach(id => this.byId.delete(id));
     return removed;
   }
 

@@ -13,6 +13,7 @@ export type FieldState = {
   /** When the server was last heard. */
   heardAt: number | null;
   runners: readonly Runner[] | null;
+  runnersById: ReadonlyMap<string, Runner>;
   board: AlertBoard | null;
   /** What sounded last. Each sounding is a new array. */
   alarms: readonly Alarm[];
@@ -25,6 +26,7 @@ export const useFieldStore = create<FieldState>(() => ({
   now: 0,
   heardAt: null,
   runners: null,
+  runnersById: new Map(),
   board: null,
   alarms: [],
   takeAlert: () => {},

@@ -87,7 +87,9 @@ export const followRace = ({
     }
     const feedLost = before.status === 'lost';
     const runners = field.getRunners(now, book.newestFirst(), feedLost);
-    useFieldStore.setState({now, heardAt, runners, board, alarms});
+    // Until the first roster, `field.byId` holds runners without a bib or name.
+    const runnersById = runners ? field.byId : before.runnersById;
+    useFieldStore.setState({now, heardAt, runners, runnersById, board, alarms});
   };
 
   const take = ({name, data}: LiveEvent): void => {

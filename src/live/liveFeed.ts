@@ -31,7 +31,7 @@ export const POLL_MS = 15 * SECOND_MS;
 const FIRST_POLL_MS = 3 * SECOND_MS;
 const FIRST_RETRY_MS = SECOND_MS;
 const LONGEST_RETRY_MS = 15 * SECOND_MS;
-/** The server pings every 10 s, so by now two pings are missing. */
+/** Several times the server's ping interval. */
 const DEAD_AFTER_MS = 25 * SECOND_MS;
 /** An XMLHttpRequest keeps its whole answer in memory. */
 const REOPEN_AFTER_CHARS = 4_000_000;

@@ -1,5 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useSyncExternalStore} from 'react';
+import type {Runner} from './field';
 import {useFieldStore} from './fieldStore';
 import type {FieldState} from './fieldStore';
 
@@ -11,3 +12,12 @@ export const useField = (): FieldState =>
     useIsFocused() ? useFieldStore.subscribe : ignoreChanges,
     useFieldStore.getState,
   );
+
+export const useRunner = (
+  participantId: string | undefined,
+): Runner | undefined => {
+  const {runnersById} = useField();
+  return participantId === undefined
+    ? undefined
+    : runnersById.get(participantId);
+};

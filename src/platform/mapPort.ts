@@ -12,6 +12,9 @@ export type MapSign = LatLon & {
   key: string;
   kind: 'start' | 'finish' | 'kilometre' | 'waypoint' | 'place' | 'arrow';
   text: string;
+  /** In screen points, from the sign's position to the centre of its text. */
+  offsetX: number;
+  offsetY: number;
   /** For an arrow: degrees clockwise from north. */
   heading?: number;
 };

@@ -50,18 +50,24 @@
 }
 
 .map-kilometre span {
-  min-width: 21px;
-  padding: 0 3px;
-  border: 1.5px solid var(--navy);
-  border-radius: var(--radius);
-  background: var(--white);
   color: var(--navy);
-  font-family: var(--bold);
-  line-height: 16px;
-  text-align: center;
 }
 
-/* These mark their spot with a dot, and carry their name above it. */
+.map-kilometre::before {
+  content: '';
+  width: 9px;
+  height: 9px;
+  border-radius: 50%;
+  outline: 2px solid var(--white);
+  background: var(--navy);
+}
+
+:is(.map-kilometre, .map-place) span {
+  paint-order: stroke;
+  -webkit-text-stroke: 3px var(--ground);
+}
+
+/* The dot marks the position. The text is offset from it by an inline style. */
 :is(.map-start, .map-finish, .map-waypoint, .map-place)::before {
   content: '';
   width: 12px;
@@ -72,7 +78,6 @@
 }
 
 :is(.map-start, .map-finish, .map-waypoint) span {
-  top: -20px;
   padding: 1px 7px;
   border-radius: var(--radius);
   box-shadow: var(--shadow);
@@ -92,11 +97,8 @@
 }
 
 .map-place span {
-  top: -14px;
   color: var(--muted);
   font: 14px/18px var(--italic);
-  paint-order: stroke;
-  -webkit-text-stroke: 3px var(--ground);
 }
 
 .leaflet-container .leaflet-control-zoom {

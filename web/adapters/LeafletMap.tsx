@@ -4,22 +4,28 @@ import {useEffect, useEffectEvent, useRef} from 'react';
 import type {CSSProperties, ReactElement, RefObject} from 'react';
 import type {ConsoleSettings} from '../../core/api/staff';
 import {useStaffQuery} from '../../src/api/staffQueries';
-import type {Bounds, MapPin, MapSurfaceProps} from '../../src/platform/mapPort';
+import type {
+  Bounds,
+  MapPin,
+  MapSign,
+  MapSurfaceProps,
+} from '../../src/platform/mapPort';
 import {colors, fonts, MIN_TARGET, radii, shadow} from '../../src/theme';
 import './LeafletMap.css';
-import {groundLayer, linesLayer, PANES, signsLayer} from './LeafletMapCourse';
+import {addSigns, groundLayer, linesLayer, PANES} from './LeafletMapCourse';
 import {addPins} from './LeafletMapPins';
 
 type Surface = {
   map: L.Map;
   showPins(pins: MapPin[]): void;
-  frame(bounds: Bounds): void;
+  showSigns(signs: MapSign[]): void;
+  fitBounds(bounds: Bounds): void;
 };
 
 /** Just above Leaflet's own pane for lines. */
 const FIRST_PANE_Z = 410;
 
-const openSurface = (
+const createSurface = (
   element: HTMLElement,
   {
     onPinPress,
@@ -55,33 +61,34 @@ const openSurface = (
     });
   });
 
-  // A map on a hidden screen has no size, so what it should frame has to wait.
-  let waiting: Bounds | null = null;
-  const settle = (): void => {
+  // A map on a hidden screen has no size, so `fitBounds` is deferred until it has one.
+  let pendingBounds: Bounds | null = null;
+  const applySize = (): void => {
     if (element.clientWidth === 0 || element.clientHeight === 0) {
       return;
     }
     map.invalidateSize({animate: false});
-    if (waiting) {
-      const {south, west, north, east} = waiting;
-      const edge = Math.min(element.clientWidth, element.clientHeight) / 12;
-      waiting = null;
+    if (pendingBounds) {
+      const {south, west, north, east} = pendingBounds;
+      const padding = Math.min(element.clientWidth, element.clientHeight) / 12;
+      pendingBounds = null;
       map.fitBounds(L.latLngBounds([south, west], [north, east]), {
-        padding: [edge, edge],
+        padding: [padding, padding],
         animate: false,
       });
     }
   };
-  const sizeWatcher = new ResizeObserver(settle);
-  sizeWatcher.observe(element);
-  map.on('unload', () => sizeWatcher.disconnect());
+  const resizeObserver = new ResizeObserver(applySize);
+  resizeObserver.observe(element);
+  map.on('unload', () => resizeObserver.disconnect());
 
   return {
     map,
     showPins: addPins(map, onPinPress),
-    frame(bounds) {
-      waiting = bounds;
-      settle();
+    showSigns: addSigns(map),
+    fitBounds(bounds) {
+      pendingBounds = bounds;
+      applySize();
     },
   };
 };
@@ -115,25 +122,25 @@ const LeafletMap = ({
   const handleViewportChange = useEffectEvent(onViewportChange);
 
   useEffect(() => {
-    const opened = openSurface(element.current!, {
+    const created = createSurface(element.current!, {
       onPinPress: id => handlePinPress(id),
       onViewportChange: viewport => handleViewportChange(viewport),
     });
-    surface.current = opened;
+    surface.current = created;
     return () => {
-      opened.map.remove();
+      created.map.remove();
     };
   }, []);
 
   useEffect(() => {
     if (focus) {
-      surface.current!.frame(focus);
+      surface.current!.fitBounds(focus);
     }
   }, [focus]);
 
   useLayer(surface, groundLayer, settings.data);
   useLayer(surface, linesLayer, lines);
-  useLayer(surface, signsLayer, signs);
+  useEffect(() => surface.current!.showSigns(signs), [signs]);
   useEffect(() => surface.current!.showPins(pins), [pins]);
 
   return <div ref={element} role="region" aria-label="Map" style={themed} />;

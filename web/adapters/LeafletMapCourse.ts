@@ -2,36 +2,39 @@ import L from 'leaflet';
 import type {ConsoleSettings} from '../../core/api/staff';
 import type {MapLine, MapSign} from '../../src/platform/mapPort';
 import {colors} from '../../src/theme';
+import {createMarkerSet} from './LeafletMarkerSet';
 
-/** Above the lines, bottom first. Nothing covers a runner who needs attention. */
+/** In ascending z-order, above the lines. No sign covers a pin, and nothing covers an urgent pin. */
 export const PANES = {
-  arrows: 'arrows',
-  crowd: 'crowd',
   signs: 'signs',
+  crowd: 'crowd',
   labels: 'labels',
-  noted: 'noted',
+  priority: 'priority',
 } as const;
 
 /** Leaflet reads a string as HTML, and names come from users. */
-const textElement = (text: string): HTMLElement => {
+const createTextElement = (text: string): HTMLElement => {
   const element = document.createElement('span');
   element.textContent = text;
   return element;
 };
 
-export const textIcon = (
+export const createTextIcon = (
   className: string,
   text: string,
-): {icon: L.DivIcon; words: HTMLElement} => {
-  const words = textElement(text);
-  return {icon: L.divIcon({className, html: words, iconSize: [0, 0]}), words};
+): {icon: L.DivIcon; textElement: HTMLElement} => {
+  const textElement = createTextElement(text);
+  return {
+    icon: L.divIcon({className, html: textElement, iconSize: [0, 0]}),
+    textElement,
+  };
 };
 
 /** With no tile server, a faint grid still shows the map move and zoom. */
 export const groundLayer = (settings?: ConsoleSettings): L.Layer =>
   settings?.mapTileUrl
     ? L.tileLayer(settings.mapTileUrl, {
-        attribution: textElement(settings.mapAttribution ?? '').innerHTML,
+        attribution: createTextElement(settings.mapAttribution ?? '').innerHTML,
         maxNativeZoom: 18,
         maxZoom: 19,
       })
@@ -58,16 +61,27 @@ export const linesLayer = (lines: MapLine[]): L.Layer =>
     ),
   );
 
-export const signsLayer = (signs: MapSign[]): L.Layer =>
-  L.layerGroup(
-    signs.map(({kind, text, heading, lat, lon}) => {
-      const {icon, words} = textIcon(`map-sign map-${kind}`, text);
-      words.style.rotate = heading === undefined ? '' : `${heading}deg`;
-      return L.marker([lat, lon], {
-        icon,
-        pane: kind === 'arrow' ? PANES.arrows : PANES.signs,
-        interactive: false,
-        keyboard: false,
-      });
-    }),
+const createSignMarker = (sign: MapSign): L.Marker => {
+  const {icon, textElement} = createTextIcon(
+    `map-sign map-${sign.kind}`,
+    sign.text,
+  );
+  textElement.style.left = `${sign.offsetX}px`;
+  textElement.style.top = `${sign.offsetY}px`;
+  textElement.style.rotate = `${sign.heading ?? 0}deg`;
+  return L.marker([sign.lat, sign.lon], {
+    icon,
+    pane: PANES.signs,
+    interactive: false,
+    keyboard: false,
+  });
+};
+
+/** Returns the function that updates the signs on `map`. */
+export const addSigns = (map: L.Map): ((signs: MapSign[]) => void) =>
+  createMarkerSet(
+    map,
+    ({key, offsetX, offsetY, heading}) =>
+      [key, offsetX, offsetY, heading].join(),
+    createSignMarker,
   );

@@ -4,7 +4,8 @@ import {markerShapes} from '../../src/live/map/markerShapes';
 import {isUrgent} from '../../src/live/map/thinCrowd';
 import type {MapPin} from '../../src/platform/mapPort';
 import {colors, markerTones, MIN_TARGET, tones} from '../../src/theme';
-import {PANES, textIcon} from './LeafletMapCourse';
+import {createTextIcon, PANES} from './LeafletMapCourse';
+import {createMarkerSet} from './LeafletMarkerSet';
 
 const SPRITE_SIZE = 48;
 
@@ -80,16 +81,16 @@ const addSheet = (map: L.Map, pane: string): ((pins: MapPin[]) => void) => {
 };
 
 /** Labels are elements, so that a keyboard and a screen reader reach them. */
-const addLabel = (map: L.Map, pin: MapPin, onPress: () => void): L.Marker => {
-  const {icon, words} = textIcon('map-pin', pin.label!);
+const createLabelMarker = (pin: MapPin, onPress: () => void): L.Marker => {
+  const {icon, textElement} = createTextIcon('map-pin', pin.label!);
   const {fill, onFill, ink, tint} = tones[markerTones[pin.marker]];
-  const loud = isUrgent(pin.marker);
-  words.dataset.marker = pin.marker;
-  words.style.color = loud ? onFill : ink;
-  words.style.background = loud ? fill : tint;
-  words.style.borderColor = ink;
-  words.style[pin.labelSide === 'right' ? 'left' : 'right'] =
-    `${(loud ? 16 : 10) + (pin.selected ? 7 : 0)}px`;
+  const urgent = isUrgent(pin.marker);
+  textElement.dataset.marker = pin.marker;
+  textElement.style.color = urgent ? onFill : ink;
+  textElement.style.background = urgent ? fill : tint;
+  textElement.style.borderColor = ink;
+  textElement.style[pin.labelSide === 'right' ? 'left' : 'right'] =
+    `${(urgent ? 16 : 10) + (pin.selected ? 7 : 0)}px`;
   return L.marker([pin.lat, pin.lon], {
     icon,
     pane: PANES.labels,
@@ -101,8 +102,7 @@ const addLabel = (map: L.Map, pin: MapPin, onPress: () => void): L.Marker => {
       if (key === 'Enter' || key === ' ') {
         onPress();
       }
-    })
-    .addTo(map);
+    });
 };
 
 /** Puts the runners on a map. Returns the function that shows the newest pins. */
@@ -111,52 +111,36 @@ export const addPins = (
   onPress: (participantId: string) => void,
 ): ((pins: MapPin[]) => void) => {
   const paintCrowd = addSheet(map, PANES.crowd);
-  const paintNoted = addSheet(map, PANES.noted);
-  let shown: MapPin[] = [];
-  let labels = new Map<string, L.Marker>();
+  const paintPriority = addSheet(map, PANES.priority);
+  const updateLabels = createMarkerSet<MapPin>(
+    map,
+    pin => [pin.participantId, pin.label, pin.labelSide, pin.selected].join(),
+    pin => createLabelMarker(pin, () => onPress(pin.participantId)),
+  );
+  let currentPins: MapPin[] = [];
   let zooming = false;
 
-  const isNoted = (pin: MapPin): boolean =>
+  const hasPriority = (pin: MapPin): boolean =>
     pin.label !== undefined || isUrgent(pin.marker);
-
-  const placeLabels = (): void => {
-    const earlier = labels;
-    labels = new Map();
-    for (const pin of shown.filter(({label}) => label !== undefined)) {
-      const key = [
-        pin.participantId,
-        pin.label,
-        pin.labelSide,
-        pin.selected,
-      ].join();
-      labels.set(
-        key,
-        earlier.get(key)?.setLatLng([pin.lat, pin.lon]) ??
-          addLabel(map, pin, () => onPress(pin.participantId)),
-      );
-      earlier.delete(key);
-    }
-    earlier.forEach(label => label.remove());
-  };
 
   const draw = (): void => {
     if (!zooming) {
-      paintCrowd(shown.filter(pin => !isNoted(pin)));
-      paintNoted(shown.filter(isNoted));
-      placeLabels();
+      paintCrowd(currentPins.filter(pin => !hasPriority(pin)));
+      paintPriority(currentPins.filter(hasPriority));
+      updateLabels(currentPins.filter(({label}) => label !== undefined));
     }
   };
 
-  /** The nearest pin within a thumb's reach. An urgent one is larger, so it reaches further. */
-  const pinAt = (point: L.Point): MapPin | undefined => {
+  /** Returns the nearest pin within half a touch target of `point`. Urgent pins have a larger radius. */
+  const findPinAt = (point: L.Point): MapPin | undefined => {
     let nearest: MapPin | undefined;
-    let reach = MIN_TARGET / 2;
-    for (const pin of shown) {
-      const gap =
+    let minDistance = MIN_TARGET / 2;
+    for (const pin of currentPins) {
+      const distance =
         map.latLngToContainerPoint([pin.lat, pin.lon]).distanceTo(point) -
         (isUrgent(pin.marker) ? 10 : 0);
-      if (gap <= reach) {
-        [nearest, reach] = [pin, gap];
+      if (distance <= minDistance) {
+        [nearest, minDistance] = [pin, distance];
       }
     }
     return nearest;
@@ -167,17 +151,19 @@ export const addPins = (
     .on('zoomend', () => (zooming = false))
     .on('moveend', draw)
     .on('mousemove', ({containerPoint}) => {
-      map.getContainer().style.cursor = pinAt(containerPoint) ? 'pointer' : '';
+      map.getContainer().style.cursor = findPinAt(containerPoint)
+        ? 'pointer'
+        : '';
     })
     .on('click', ({containerPoint}) => {
-      const pin = pinAt(containerPoint);
+      const pin = findPinAt(containerPoint);
       if (pin) {
         onPress(pin.participantId);
       }
     });
 
   return pins => {
-    shown = pins;
+    currentPins = pins;
     draw();
   };
 };

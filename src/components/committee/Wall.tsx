@@ -1,8 +1,6 @@
 import type {NavigationState} from '@react-navigation/native';
-import {useRef} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import type {TextInput} from 'react-native';
 import {SafeAreaProvider, SafeAreaView} from 'react-native-safe-area-context';
 import {useWatchedEvent} from '../../api/eventQueries';
 import {usePorts} from '../../contexts/PortsContext';
@@ -36,7 +34,6 @@ const Wall = ({state, children}: WallProps): ReactElement => {
   const signedIn = useStaffStore(({token}) => token !== null);
   const wide = useWide() && signedIn;
   const event = useWatchedEvent();
-  const searchInputRef = useRef<TextInput>(null);
 
   const {name, params} = state.routes[state.index];
   const selectedId =
@@ -50,20 +47,10 @@ const Wall = ({state, children}: WallProps): ReactElement => {
   const showsAlerts =
     tab !== 'Participants' && (!selectedId || width >= FOUR_COLUMNS_FROM);
 
-  // A digit key focuses the search input. TextInput stops its own key events from bubbling here.
-  const shortcutProps = live && {
-    tabIndex: -1 as const,
-    onKeyDown: ({key}: {key: string}) =>
-      /^\d$/.test(key) && searchInputRef.current?.focus(),
-  };
-
   // The stack stays mounted at every width, so that rotating a tablet preserves form state.
   return (
     <Gradient colors={gradient} style={styles.fill}>
-      <SafeAreaView
-        edges={wide ? undefined : []}
-        style={styles.fill}
-        {...shortcutProps}>
+      <SafeAreaView edges={wide ? undefined : []} style={styles.fill}>
         {wide && <WallHeader event={event} tab={tab} />}
         {wide && <Notices />}
         <View style={styles.columns}>
@@ -71,11 +58,7 @@ const Wall = ({state, children}: WallProps): ReactElement => {
             <WallColumn
               title="Participants"
               width={tab === 'LiveMap' ? columnWidth : undefined}>
-              <ParticipantList
-                event={live}
-                selectedId={selectedId}
-                searchInputRef={searchInputRef}
-              />
+              <ParticipantList event={live} selectedId={selectedId} />
             </WallColumn>
           )}
           {live && tab === 'Participants' && (

@@ -1,20 +1,10 @@
 import type {Course} from '../../../core/api/events';
 import type {MappedRoute, Waypoint} from '../../../core/api/routes';
-import {
-  bearingBetween,
-  EARTH_RADIUS_M,
-  metresBetween,
-  RADIANS,
-} from '../../../core/geo';
+import {bearingBetween, metresBetween} from '../../../core/geo';
 import type {LatLon} from '../../../core/geo';
 import type {RouteIndex} from '../../../core/route/routeIndex';
 import type {MapSign, Viewport} from '../../platform/mapPort';
-import {
-  CollisionIndex,
-  estimateLabelWidth,
-  LABEL_HEIGHT,
-} from './labelCollisions';
-import {isInside, screenX, screenY} from './viewport';
+import {getMetresPerPoint, isInside} from './viewport';
 
 export type CourseRoute = {
   course: Course;
@@ -22,147 +12,150 @@ export type CourseRoute = {
   index: RouteIndex;
 };
 
-const KILOMETRE_STEPS = [1, 2, 5, 10, 20, 50, 100, 200];
-/** In points on screen. */
-const KILOMETRE_SPACING = 60;
-const ARROW_SPACING = 130;
-const SAME_SPOT = 40;
-/** In screen points, from a sign's position up to the centre of its text. */
-const TEXT_OFFSETS: Record<MapSign['kind'], number> = {
-  start: 20,
-  finish: 20,
-  waypoint: 20,
-  place: 12,
-  kilometre: 0,
-  arrow: 0,
-};
+const STEPS_KM = [1, 2, 5, 10, 20, 50, 100, 200];
+const MAX_STEP_KM = 500;
+/** These three are in screen points. */
+const MIN_KILOMETRE_SPACING = 60;
+const MAX_ARROW_SPACING = 260;
+const MERGE_DISTANCE = 40;
+const MIN_ARROW_STEP_M = 125;
 const MAX_PLACE_NAME_COUNT = 24;
 
-const signAt = (
+const createSign = (
   {lat, lon}: LatLon,
   kind: MapSign['kind'],
   text: string,
-): MapSign => ({key: [kind, lat, lon, text].join(), lat, lon, kind, text});
+): MapSign => ({
+  key: [kind, lat, lon, text].join(),
+  lat,
+  lon,
+  kind,
+  text,
+  offsetX: 0,
+  offsetY: 0,
+});
 
-/** Ends that share a spot share a sign. It names the courses unless it is for all of them. */
-const endSigns = (
+/** Nearby starts and finishes share a sign, which names its courses unless it applies to all. */
+const buildEndpointSigns = (
   courses: CourseRoute[],
   metresPerPoint: number,
 ): MapSign[] => {
-  let ends = (['start', 'finish'] as const).flatMap(kind =>
-    courses.map(({course, index}) => ({kind, course, place: index[kind]})),
+  let endpoints = (['start', 'finish'] as const).flatMap(kind =>
+    courses.map(({course, index}) => ({kind, course, position: index[kind]})),
   );
   const signs: MapSign[] = [];
-  while (ends.length > 0) {
-    const [first] = ends;
-    const here = ends.filter(
-      ({place}) =>
-        metresBetween(place, first.place) <= SAME_SPOT * metresPerPoint,
+  while (endpoints.length > 0) {
+    const [first] = endpoints;
+    const merged = endpoints.filter(
+      ({position}) =>
+        metresBetween(position, first.position) <=
+        MERGE_DISTANCE * metresPerPoint,
     );
-    const words = (['Start', 'Finish'] as const).flatMap(word => {
-      const names = here
-        .filter(({kind}) => kind === word.toLowerCase())
+    const textParts = (['Start', 'Finish'] as const).flatMap(label => {
+      const courseNames = merged
+        .filter(({kind}) => kind === label.toLowerCase())
         .map(({course}) => course.name);
-      if (names.length === 0) {
+      if (courseNames.length === 0) {
         return [];
       }
-      return names.length === courses.length
-        ? word
-        : `${word}: ${names.join(', ')}`;
+      return courseNames.length === courses.length
+        ? label
+        : `${label}: ${courseNames.join(', ')}`;
     });
-    signs.push(signAt(first.place, first.kind, words.join(' · ')));
-    ends = ends.filter(end => !here.includes(end));
+    signs.push(createSign(first.position, first.kind, textParts.join(' · ')));
+    endpoints = endpoints.filter(endpoint => !merged.includes(endpoint));
   }
   return signs;
 };
 
-const distancesAlong = (
+/** Returns `firstM`, `firstM + stepM` and so on, below `lengthM`. */
+export const listDistances = (
   lengthM: number,
   firstM: number,
   stepM: number,
 ): number[] =>
   Array.from(
     {length: Math.ceil((lengthM - firstM) / stepM)},
-    (_, step) => firstM + step * stepM,
+    (_, stepIndex) => firstM + stepIndex * stepM,
   );
 
-/** Among several courses a bare number could be read for the wrong one. */
-const kilometreSigns = (
+const roundUpToStep = (minStepM: number): number =>
+  1000 * (STEPS_KM.find(km => km * 1000 >= minStepM) ?? MAX_STEP_KM);
+
+/** With several courses a bare number is ambiguous, so `showsCourseName` adds the name. */
+const buildKilometreSigns = (
   {course, index}: CourseRoute,
   metresPerPoint: number,
-  named: boolean,
+  showsCourseName: boolean,
 ): MapSign[] => {
-  const leastM = KILOMETRE_SPACING * metresPerPoint * (named ? 3 : 1);
-  const stepM = 1000 * (KILOMETRE_STEPS.find(km => km * 1000 >= leastM) ?? 500);
-  return distancesAlong(index.lengthM, stepM, stepM).map(distanceM =>
-    signAt(
-      index.placeAt(distanceM),
-      'kilometre',
-      named ? `km ${distanceM / 1000} · ${course.name}` : `${distanceM / 1000}`,
-    ),
-  );
-};
-
-const arrowSigns = (
-  {index}: CourseRoute,
-  metresPerPoint: number,
-  view: Viewport,
-): MapSign[] => {
-  // A power of two, so that arrows keep their places as the map pans.
-  const stepM =
-    2 ** Math.round(Math.log2(Math.max(100, ARROW_SPACING * metresPerPoint)));
-  return distancesAlong(index.lengthM, stepM / 2, stepM).flatMap(distanceM => {
-    const place = index.placeAt(distanceM);
-    if (!isInside(view, place)) {
-      return [];
-    }
-    const heading = bearingBetween(
-      index.placeAt(distanceM - 5 * metresPerPoint),
-      index.placeAt(distanceM + 5 * metresPerPoint),
-    );
-    return {...signAt(place, 'arrow', ''), heading};
+  const spacing = MIN_KILOMETRE_SPACING * (showsCourseName ? 3 : 1);
+  const stepM = roundUpToStep(spacing * metresPerPoint);
+  return listDistances(index.lengthM, stepM, stepM).map(distanceM => {
+    const km = distanceM / 1000;
+    const text = showsCourseName ? `km ${km} · ${course.name}` : `km ${km}`;
+    return createSign(index.placeAt(distanceM), 'kilometre', text);
   });
 };
 
-/** Returns the signs inside `view` in priority order, without those that would overlap an earlier one. */
+const buildArrowSigns = (
+  {index}: CourseRoute,
+  metresPerPoint: number,
+): MapSign[] => {
+  // Halving the kilometre step keeps every arrow between two kilometre marks.
+  let stepM = roundUpToStep(MIN_KILOMETRE_SPACING * metresPerPoint);
+  while (
+    stepM > Math.max(MIN_ARROW_STEP_M, MAX_ARROW_SPACING * metresPerPoint)
+  ) {
+    stepM /= 2;
+  }
+  return listDistances(index.lengthM, stepM / 2, stepM).map(distanceM => ({
+    ...createSign(index.placeAt(distanceM), 'arrow', ''),
+    heading: bearingBetween(
+      index.placeAt(distanceM - 5 * metresPerPoint),
+      index.placeAt(distanceM + 5 * metresPerPoint),
+    ),
+  }));
+};
+
+/** Returns the signs inside `viewport` in priority order. They may overlap until they are placed. */
 export const buildCourseSigns = (
   courses: CourseRoute[],
   checkpoints: readonly Waypoint[],
-  view: Viewport,
+  viewport: Viewport,
 ): MapSign[] => {
-  const metresPerPoint =
-    ((view.north - view.south) * RADIANS * EARTH_RADIUS_M) / view.height;
-  const collisions = new CollisionIndex();
-  const tryPlaceSign = (sign: MapSign): boolean =>
-    isInside(view, sign) &&
-    collisions.tryInsertBox({
-      x: screenX(view, sign),
-      y: screenY(view, sign) - TEXT_OFFSETS[sign.kind] * 0.6,
-      width: estimateLabelWidth(sign.text),
-      height: LABEL_HEIGHT + TEXT_OFFSETS[sign.kind] * 0.8,
-    });
+  const metresPerPoint = getMetresPerPoint(viewport);
   const checkpointNames = new Set(checkpoints.map(({name}) => name));
   const waypoints = courses
     .flatMap(({route}) => route.waypoints)
     .filter(({name}) => name !== '' && !checkpointNames.has(name));
+  const places = courses
+    .flatMap(({route}) => route.places)
+    .filter(place => isInside(viewport, place))
+    .slice(0, MAX_PLACE_NAME_COUNT);
+
+  // Courses share landmarks, and a checkpoint often has the name of its village.
+  const landmarkSigns = [
+    ...[...checkpoints, ...waypoints].map(waypoint =>
+      createSign(waypoint, 'waypoint', waypoint.name),
+    ),
+    ...places.map(place => createSign(place, 'place', place.name)),
+  ].filter(
+    (sign, _index, signs) =>
+      sign ===
+      signs.find(
+        other =>
+          other.text === sign.text &&
+          metresBetween(other, sign) <= MERGE_DISTANCE * metresPerPoint,
+      ),
+  );
 
   return [
-    endSigns(courses, metresPerPoint).filter(tryPlaceSign),
-    [...checkpoints, ...waypoints]
-      .map(waypoint => signAt(waypoint, 'waypoint', waypoint.name))
-      .filter(tryPlaceSign),
-    courses
-      .flatMap(course =>
-        kilometreSigns(course, metresPerPoint, courses.length > 1),
-      )
-      .filter(tryPlaceSign),
-    courses
-      .flatMap(({route}) => route.places)
-      .map(place => signAt(place, 'place', place.name))
-      .filter(tryPlaceSign)
-      .slice(0, MAX_PLACE_NAME_COUNT),
-    courses
-      .flatMap(course => arrowSigns(course, metresPerPoint, view))
-      .filter(tryPlaceSign),
-  ].flat();
+    ...buildEndpointSigns(courses, metresPerPoint),
+    ...landmarkSigns.filter(({kind}) => kind === 'waypoint'),
+    ...courses.flatMap(course =>
+      buildKilometreSigns(course, metresPerPoint, courses.length > 1),
+    ),
+    ...landmarkSigns.filter(({kind}) => kind === 'place'),
+    ...courses.flatMap(course => buildArrowSigns(course, metresPerPoint)),
+  ].filter(sign => isInside(viewport, sign));
 };

@@ -1,3 +1,7 @@
+import type {LatLon} from '../../../core/geo';
+import type {Viewport} from '../../platform/mapPort';
+import {screenX, screenY} from './viewport';
+
 /** A rectangle in screen points. `x` and `y` are its centre. */
 export type Box = {x: number; y: number; width: number; height: number};
 
@@ -7,7 +11,22 @@ export const LABEL_HEIGHT = 20;
 export const estimateLabelWidth = (text: string): number =>
   text.length * 7 + 14;
 
-const boxesOverlap = (a: Box, b: Box): boolean =>
+export const getSquareBox = (
+  viewport: Viewport,
+  centre: LatLon,
+  size: number,
+): Box => ({
+  x: screenX(viewport, centre),
+  y: screenY(viewport, centre),
+  width: size,
+  height: size,
+});
+
+export const isBoxInside = (viewport: Viewport, box: Box): boolean =>
+  Math.min(box.x, viewport.width - box.x) >= box.width / 2 &&
+  Math.min(box.y, viewport.height - box.y) >= box.height / 2;
+
+export const boxesOverlap = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) * 2 < a.width + b.width &&
   Math.abs(a.y - b.y) * 2 < a.height + b.height;
 

@@ -1,21 +1,27 @@
-import type {Marker} from '../../../core/api/participants';
+import type {Marker, RouteStatus} from '../../../core/api/participants';
 import type {LatLon} from '../../../core/geo';
 import type {MapPin, Viewport} from '../../platform/mapPort';
 import {markerWords} from '../words';
 import {placeLabels} from './placeLabels';
-import {isInside, screenX, screenY} from './viewport';
+import {getMetresPerPoint, isInside, screenX, screenY} from './viewport';
 
-type MapRunner = {id: string; bib: string; marker: Marker; fix: LatLon | null};
+type MapRunner = {
+  id: string;
+  bib: string;
+  marker: Marker;
+  routeStatus: RouteStatus;
+  fix: LatLon | null;
+};
 type LocatedRunner = MapRunner & {fix: LatLon};
 
 /** In square points. Limits a phone to the 300 or so markers that its native map moves smoothly. */
 const AREA_PER_PIN = 750;
 const AREA_PER_LABEL = 7000;
 const MIN_CELL_SIZE = 12;
-/** About a metre a point. Closer than this, bibs are labelled at any density. */
-const STREET_ZOOM_DEGREES_PER_POINT = 0.00001;
+/** Below this scale, bibs are labelled at any density. */
+const STREET_ZOOM_METRES_PER_POINT = 1.1;
 
-/** Also the z-order. `SELECTED_LAYER` lies just below the urgent markers. */
+/** Also the z-order. `MIN_REQUIRED_LAYER` lies just below the urgent markers. */
 export const URGENCY: Record<Marker, number> = {
   idle: 0,
   active: 1,
@@ -24,11 +30,24 @@ export const URGENCY: Record<Marker, number> = {
   off_route: 5,
   sos: 6,
 };
-const SELECTED_LAYER = 3;
+const MIN_REQUIRED_LAYER = 3;
 const NON_URGENT_MARKER_COUNT = 3;
 
 export const isUrgent = (marker: Marker): boolean =>
   marker === 'sos' || marker === 'off_route' || marker === 'not_moving';
+
+/** No filter or thinning removes these runners. One who went stale while off route is among them. */
+export const isAlwaysVisible = ({marker, routeStatus}: MapRunner): boolean =>
+  isUrgent(marker) || (marker === 'stale' && routeStatus === 'off');
+
+const formatLabel = ({bib, marker, routeStatus}: MapRunner): string => {
+  if (marker === 'active') {
+    return bib;
+  }
+  const suffix =
+    marker === 'stale' && routeStatus === 'off' ? ', off route' : '';
+  return `${bib} ${markerWords[marker]}${suffix}`;
+};
 
 /** Keeps the first runner of each marker in each grid cell, so that every state stays visible. */
 const sampleByGrid = (
@@ -51,8 +70,8 @@ const sampleByGrid = (
 };
 
 /**
- * Returns the pins to draw in `viewport`, in ascending z-order. Urgent runners and
- * `selectedId` are always included. The rest are sampled down to the pin limit.
+ * Returns the pins to draw in `viewport`, in ascending z-order. `selectedId` and runners
+ * that pass `isAlwaysVisible` are always included. The rest are sampled down to the pin limit.
  */
 export const thinCrowd = (
   runners: readonly MapRunner[],
@@ -64,15 +83,14 @@ export const thinCrowd = (
   let optional: LocatedRunner[] = [];
   for (const runner of runners) {
     if (runner.fix && isInside(viewport, runner.fix)) {
-      const isRequired = isUrgent(runner.marker) || runner.id === selectedId;
+      const isRequired = isAlwaysVisible(runner) || runner.id === selectedId;
       (isRequired ? required : optional).push(runner as LocatedRunner);
     }
   }
 
-  const degreesPerPoint = (viewport.north - viewport.south) / viewport.height;
   const labelsAll =
     optional.length <= area / AREA_PER_LABEL ||
-    degreesPerPoint < STREET_ZOOM_DEGREES_PER_POINT;
+    getMetresPerPoint(viewport) < STREET_ZOOM_METRES_PER_POINT;
   const pinLimit = Math.max(NON_URGENT_MARKER_COUNT, area / AREA_PER_PIN);
   for (let size = MIN_CELL_SIZE; optional.length > pinLimit; size *= 1.4) {
     optional = sampleByGrid(optional, viewport, size);
@@ -80,17 +98,18 @@ export const thinCrowd = (
 
   const pins = required
     .concat(optional)
-    .map(({id, bib, marker, fix}): MapPin => {
+    .map((runner): MapPin => {
+      const {id, marker, fix} = runner;
       const selected = id === selectedId;
-      const label = marker === 'active' ? bib : `${bib} ${markerWords[marker]}`;
+      const isRequired = selected || isAlwaysVisible(runner);
       return {
         participantId: id,
         lat: fix.lat,
         lon: fix.lon,
         marker,
         selected,
-        layer: Math.max(URGENCY[marker], selected ? SELECTED_LAYER : 0),
-        label: labelsAll || selected || isUrgent(marker) ? label : undefined,
+        layer: Math.max(URGENCY[marker], isRequired ? MIN_REQUIRED_LAYER : 0),
+        label: labelsAll || isRequired ? formatLabel(runner) : undefined,
         labelSide: 'right',
       };
     })

@@ -1,4 +1,4 @@
-import {shifted} from '../../../core/geo';
+import {EARTH_RADIUS_M, RADIANS, shifted} from '../../../core/geo';
 import type {LatLon} from '../../../core/geo';
 import type {Bounds, Viewport} from '../../platform/mapPort';
 
@@ -9,6 +9,9 @@ export const screenX = (view: Viewport, {lon}: LatLon): number =>
 /** Points from the map's top edge. Over a race's extent, latitude is close to linear. */
 export const screenY = (view: Viewport, {lat}: LatLon): number =>
   ((view.north - lat) / (view.north - view.south)) * view.height;
+
+export const getMetresPerPoint = ({north, south, height}: Viewport): number =>
+  ((north - south) * RADIANS * EARTH_RADIUS_M) / height;
 
 export const isInside = (bounds: Bounds, {lat, lon}: LatLon): boolean =>
   lat >= bounds.south &&

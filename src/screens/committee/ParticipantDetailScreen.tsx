@@ -3,6 +3,7 @@ import {useEffect} from 'react';
 import type {ReactElement} from 'react';
 import {statusOf} from '../../api/client';
 import {useWatchedEvent} from '../../api/eventQueries';
+import LastKnownPosition from '../../components/committee/detail/LastKnownPosition';
 import ParticipantFacts from '../../components/committee/detail/ParticipantFacts';
 import Failure from '../../components/Failure';
 import IconButton from '../../components/IconButton';
@@ -12,7 +13,7 @@ import Page from '../../components/Page';
 import {useWide} from '../../components/useWide';
 import {usePorts} from '../../contexts/PortsContext';
 import {useParticipant} from '../../live/participantQueries';
-import {useField} from '../../live/useField';
+import {useField, useRunner} from '../../live/useField';
 import {useViewStore} from '../../live/viewStore';
 import type {ScreenProps} from '../../navigation/routes';
 import {watchEvent} from '../../stores/staffStore';
@@ -26,8 +27,8 @@ const ParticipantDetailScreen = ({
   const wide = useWide();
   const focused = useIsFocused();
   const event = useWatchedEvent();
-  const {runners, board} = useField();
-  const runner = runners?.find(({id}) => id === participantId);
+  const {board, now} = useField();
+  const runner = useRunner(participantId);
   const query = useParticipant(participantId, runner);
   const person = query.data;
   const eventId = person?.eventId;
@@ -66,7 +67,10 @@ const ParticipantDetailScreen = ({
         <ParticipantFacts event={event} person={person} runner={runner} />
       </>
     ) : (
-      <Loading what="the participant" query={query} />
+      <>
+        {runner && <LastKnownPosition runner={runner} now={now} />}
+        <Loading what="the participant" query={query} />
+      </>
     );
   };
 

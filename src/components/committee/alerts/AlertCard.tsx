@@ -3,7 +3,12 @@ import {StyleSheet, View} from 'react-native';
 import type {Alert} from '../../../../core/api/alerts';
 import type {StaffEvent} from '../../../../core/api/events';
 import {agoText, spanText} from '../../../../core/format';
-import {alertPlaceLines, resolutionLines} from '../../../live/alertWords';
+import {
+  alertPlaceLines,
+  describeMovement,
+  resolutionLines,
+} from '../../../live/alertWords';
+import {useRunner} from '../../../live/useField';
 import {markerWords} from '../../../live/words';
 import {colors, radii, shadow, space, tones} from '../../../theme';
 import AppText from '../../AppText';
@@ -30,6 +35,8 @@ const AlertCard = ({
   const openParticipant = useOpenParticipant();
   const resolved = alert.state === 'resolved';
   const sos = alert.type === 'sos' && !resolved;
+  const fix = useRunner(alert.participantId)?.fix ?? null;
+  const movement = resolved ? null : describeMovement(alert, fix);
   return (
     <View
       role="group"
@@ -59,6 +66,7 @@ const AlertCard = ({
         <AppText variant="caption">
           {alertPlaceLines(alert, event, now).join('\n')}
         </AppText>
+        {movement && <AppText variant="label">{movement}</AppText>}
       </Tappable>
       {resolved ? (
         <AppText variant="label">

@@ -13,7 +13,13 @@ import StateChips from '../StateChips';
 
 const DISC = 60;
 
-type IdentityProps = {person: ParticipantDetail; marker: Marker};
+type IdentityProps = {
+  person: Pick<
+    ParticipantDetail,
+    'bib' | 'name' | 'routeStatus' | 'raceStatus'
+  >;
+  marker: Marker;
+};
 
 const Identity = ({person, marker}: IdentityProps): ReactElement => (
   <View style={styles.identity}>

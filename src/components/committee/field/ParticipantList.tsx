@@ -1,7 +1,6 @@
 import {useMemo} from 'react';
-import type {ReactElement, Ref} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {TextInput} from 'react-native';
 import type {StaffEvent} from '../../../../core/api/events';
 import {countText, numberText} from '../../../../core/format';
 import {everyone, onCourse} from '../../../live/filters';
@@ -29,13 +28,11 @@ import ParticipantRow from './ParticipantRow';
 type ParticipantListProps = {
   event: StaffEvent;
   selectedId?: string;
-  searchInputRef?: Ref<TextInput>;
 };
 
 const ParticipantList = ({
   event,
   selectedId,
-  searchInputRef,
 }: ParticipantListProps): ReactElement => {
   const wide = useWide();
   const openParticipant = useOpenParticipant();
@@ -108,7 +105,6 @@ const ParticipantList = ({
         label="Search by bib or name"
         value={search}
         autoFocus={wide}
-        ref={searchInputRef}
         submitBehavior={wide ? 'submit' : 'blurAndSubmit'}
         onChangeText={text => useViewStore.setState({search: text})}
         onSubmitEditing={handleEnter}

@@ -6,9 +6,9 @@ import type {Marker} from '../../../../core/api/participants';
 import {useCourseRoutes} from '../../../live/courseQueries';
 import type {Runner} from '../../../live/field';
 import {everyone, onCourse, withMarker} from '../../../live/filters';
-import {isUrgent} from '../../../live/map/thinCrowd';
+import {isAlwaysVisible} from '../../../live/map/thinCrowd';
 import {useTrail} from '../../../live/participantQueries';
-import {useField} from '../../../live/useField';
+import {useField, useRunner} from '../../../live/useField';
 import {
   centreOn,
   showList,
@@ -23,14 +23,15 @@ import {useWide} from '../../useWide';
 import CourseFilter from '../CourseFilter';
 import FieldLoading from '../FieldLoading';
 import {useOpenParticipant} from '../useOpenParticipant';
+import OutOfViewButton from './OutOfViewButton';
 import RaceMap from './RaceMap';
 import StateCounts from './StateCounts';
 import {useMapFocus} from './useMapFocus';
 
 type MapPanelProps = {event: StaffEvent; selectedId?: string};
 
-/** Why the map shows less than one would expect. */
-const hintFor = (
+/** Explains an empty or filtered map. */
+const getHint = (
   event: StaffEvent,
   runners: readonly Runner[] | null,
   filter: Marker | null,
@@ -57,25 +58,26 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
   const courses = useCourseRoutes(event, courseId);
   const filter = useViewStore(state => state.mapFilter);
   const centredId = useViewStore(state => state.centred?.participantId);
-  const markedId = selectedId ?? centredId;
-  const trail = useTrail(
-    markedId ? runners?.find(({id}) => id === markedId) : undefined,
-  );
+  const highlightedId = selectedId ?? centredId;
+  const trail = useTrail(useRunner(highlightedId));
 
-  const shown = useMemo(
+  const visibleRunners = useMemo(
     () =>
       (runners ?? []).filter(
         runner =>
           ((courseId ?? runner.courseId) === runner.courseId &&
             (filter ?? runner.marker) === runner.marker) ||
-          isUrgent(runner.marker) ||
-          runner.id === markedId,
+          isAlwaysVisible(runner) ||
+          runner.id === highlightedId,
       ),
-    [runners, courseId, filter, markedId],
+    [runners, courseId, filter, highlightedId],
   );
-  const {focus, onViewportChange, showWholeRace} = useMapFocus(courses, shown);
+  const {focus, viewport, setViewport, showWholeRace} = useMapFocus(
+    courses,
+    visibleRunners,
+  );
 
-  // Someone chosen on the map is in view already.
+  // A runner selected by pressing their pin is already in the viewport.
   const pressedId = useRef<string>(null);
   useEffect(() => {
     if (selectedId === undefined || selectedId === pressedId.current) {
@@ -90,14 +92,14 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
     openParticipant(participantId);
   };
 
-  const handleChoose = (mapFilter: Marker | null): void => {
+  const handleFilterChange = (mapFilter: Marker | null): void => {
     useViewStore.setState({mapFilter});
     if (wide) {
       showList(mapFilter ? withMarker[mapFilter] : everyone);
     }
   };
 
-  const hint = hintFor(event, runners, filter);
+  const hint = getHint(event, runners, filter);
 
   return (
     <View role="region" aria-label="Live map" style={styles.fill}>
@@ -105,16 +107,23 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
         <RaceMap
           eventId={event.id}
           courses={courses}
-          runners={shown}
-          selectedId={markedId}
+          runners={visibleRunners}
+          selectedId={highlightedId}
           trail={trail}
           focus={focus}
-          onViewportChange={onViewportChange}
+          onViewportChange={setViewport}
           onPinPress={handlePinPress}
         />
         <View style={styles.overlay}>
           <View style={styles.choices}>
             <CourseFilter event={event} />
+            {viewport && (
+              <OutOfViewButton
+                runners={visibleRunners}
+                viewport={viewport}
+                onPress={showWholeRace}
+              />
+            )}
             {hint && (
               <AppText variant="label" style={styles.hint}>
                 {hint}
@@ -133,7 +142,7 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
           <StateCounts
             runners={onCourse(runners, courseId)}
             chosen={filter}
-            onChoose={handleChoose}
+            onChoose={handleFilterChange}
           />
         ) : (
           <FieldLoading eventId={event.id} />

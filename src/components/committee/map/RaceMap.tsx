@@ -7,6 +7,7 @@ import {useCheckpoints} from '../../../live/courseQueries';
 import type {Runner} from '../../../live/field';
 import {buildCourseSigns} from '../../../live/map/courseSigns';
 import type {CourseRoute} from '../../../live/map/courseSigns';
+import {placeSigns, rankSignPlacements} from '../../../live/map/placeSigns';
 import {thinCrowd} from '../../../live/map/thinCrowd';
 import type {Bounds, MapLine, Viewport} from '../../../platform/mapPort';
 
@@ -33,7 +34,7 @@ const RaceMap = ({
   onPinPress,
 }: RaceMapProps): ReactElement => {
   const {MapSurface} = usePorts();
-  const [view, setView] = useState<Viewport>();
+  const [viewport, setViewport] = useState<Viewport>();
   const checkpoints = useCheckpoints(eventId).data?.items;
 
   const lines = useMemo(
@@ -50,22 +51,31 @@ const RaceMap = ({
     [courses, trail],
   );
 
-  const signs = useMemo(() => {
-    const onTheseCourses = checkpoints?.filter(({courseId}) =>
-      courses.some(({course}) => course.id === courseId),
-    );
-    return view ? buildCourseSigns(courses, onTheseCourses ?? [], view) : [];
-  }, [courses, checkpoints, view]);
-
   const pins = useMemo(
-    () => (view ? thinCrowd(runners, view, selectedId) : []),
-    [runners, view, selectedId],
+    () => (viewport ? thinCrowd(runners, viewport, selectedId) : []),
+    [runners, viewport, selectedId],
   );
 
-  const handleViewportChange = (viewport: Viewport): void => {
-    if (viewport.width > 0 && viewport.north > viewport.south) {
-      setView(viewport);
-      onViewportChange?.(viewport);
+  const signPlacements = useMemo(() => {
+    if (!viewport) {
+      return [];
+    }
+    const courseCheckpoints = (checkpoints ?? []).filter(({courseId}) =>
+      courses.some(({course}) => course.id === courseId),
+    );
+    const courseSigns = buildCourseSigns(courses, courseCheckpoints, viewport);
+    return rankSignPlacements(courseSigns, courses, viewport);
+  }, [courses, checkpoints, viewport]);
+
+  const signs = useMemo(
+    () => (viewport ? placeSigns(signPlacements, pins, viewport) : []),
+    [signPlacements, pins, viewport],
+  );
+
+  const handleViewportChange = (next: Viewport): void => {
+    if (next.width > 0 && next.north > next.south) {
+      setViewport(next);
+      onViewportChange?.(next);
     }
   };
 

@@ -2,76 +2,67 @@ import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {Runner} from '../../../live/field';
 import type {CourseRoute} from '../../../live/map/courseSigns';
 import {boundsOf, isInside, surroundingsOf} from '../../../live/map/viewport';
-import {stillOut} from '../../../live/filters';
+import {isAlwaysVisible} from '../../../live/map/thinCrowd';
+import {useRunner} from '../../../live/useField';
 import {useViewStore} from '../../../live/viewStore';
 import type {Bounds, Viewport} from '../../../platform/mapPort';
 
 type MapFocus = {
   focus: Bounds | null;
-  onViewportChange(viewport: Viewport): void;
+  viewport: Viewport | undefined;
+  setViewport(viewport: Viewport): void;
   showWholeRace(): void;
 };
 
-/** The routes, and anyone in trouble beyond them. With no route, the whole field. */
-const wholeRace = (
+/** Covers the routes and all urgent runners, or all runners when there is no route. */
+const getRaceBounds = (
   courses: CourseRoute[],
   runners: readonly Runner[],
 ): Bounds | null =>
   boundsOf([
     ...courses.flatMap(({route}) => route.points),
     ...runners
-      .filter(
-        runner =>
-          courses.length === 0 ||
-          runner.marker === 'sos' ||
-          (runner.routeStatus === 'off' && stillOut.includes(runner)),
-      )
+      .filter(runner => courses.length === 0 || isAlwaysVisible(runner))
       .flatMap(({fix}) => fix ?? []),
   ]);
 
-/** Where the map looks. It moves when asked to, and to keep up with the runner it is centred on. */
+/** The map's focus changes on request, and when the centred runner leaves the viewport. */
 export const useMapFocus = (
   courses: CourseRoute[],
   runners: readonly Runner[],
 ): MapFocus => {
   const [focus, setFocus] = useState<Bounds | null>(null);
-  const view = useRef<Viewport>(null);
-  const lastFix = useRef<Runner['fix']>(null);
+  const [viewport, setViewport] = useState<Viewport>();
+  const previousFix = useRef<Runner['fix']>(null);
   const centred = useViewStore(state => state.centred);
-  const fix =
-    (centred && runners.find(({id}) => id === centred.participantId)?.fix) ??
-    null;
+  const fix = useRunner(centred?.participantId)?.fix ?? null;
 
   const routeIds = courses.map(({route}) => route.id).join();
   const canCentre = fix !== null;
-  const hasAnyone = routeIds !== '' || runners.some(runner => runner.fix);
-  const refocus = useEffectEvent(() =>
-    setFocus(fix ? surroundingsOf(fix) : wholeRace(courses, runners)),
+  const hasContent = routeIds !== '' || runners.some(runner => runner.fix);
+  const resetFocus = useEffectEvent(() =>
+    setFocus(fix ? surroundingsOf(fix) : getRaceBounds(courses, runners)),
   );
-  useEffect(() => refocus(), [centred, canCentre, routeIds, hasAnyone]);
+  useEffect(() => resetFocus(), [centred, canCentre, routeIds, hasContent]);
 
   useEffect(() => {
-    const [shown, before] = [view.current, lastFix.current];
-    if (
-      fix &&
-      shown &&
-      before &&
-      isInside(shown, before) &&
-      !isInside(shown, fix)
-    ) {
+    const wasVisible =
+      viewport &&
+      previousFix.current &&
+      isInside(viewport, previousFix.current);
+    if (fix && wasVisible && !isInside(viewport, fix)) {
       setFocus(surroundingsOf(fix));
     }
-    lastFix.current = fix;
-  }, [fix]);
+    previousFix.current = fix;
+  }, [fix, viewport]);
 
   return {
     focus,
-    onViewportChange(viewport) {
-      view.current = viewport;
-    },
+    viewport,
+    setViewport,
     showWholeRace() {
       useViewStore.setState({centred: null});
-      setFocus(wholeRace(courses, runners));
+      setFocus(getRaceBounds(courses, runners));
     },
   };
 };

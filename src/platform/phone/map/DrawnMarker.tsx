@@ -5,7 +5,12 @@ import type {MapMarker, MapMarkerProps} from 'react-native-maps';
 import {CENTRE} from './mapsLibrary';
 import type {MapsLibrary} from './mapsLibrary';
 
-type DrawnMarkerProps = MapMarkerProps & {maps: MapsLibrary};
+type DrawnMarkerProps = MapMarkerProps & {
+  maps: MapsLibrary;
+  /** In screen points, from `coordinate` to the centre of the children. */
+  offsetX: number;
+  offsetY: number;
+};
 
 /**
  * A marker made of views. Android copies them to a bitmap once they are laid out, and not on every
@@ -13,17 +18,29 @@ type DrawnMarkerProps = MapMarkerProps & {maps: MapsLibrary};
  */
 const DrawnMarker = ({
   maps: {Marker},
-  style,
+  offsetX,
+  offsetY,
   children,
   ...marker
 }: DrawnMarkerProps): ReactElement => {
-  const drawn = useRef<MapMarker>(null);
+  const markerRef = useRef<MapMarker>(null);
+  // Apple's map always centres the view on `coordinate`, so padding one side shifts the content.
+  const padding = {
+    paddingLeft: Math.max(0, 2 * offsetX),
+    paddingRight: Math.max(0, -2 * offsetX),
+    paddingTop: Math.max(0, 2 * offsetY),
+    paddingBottom: Math.max(0, -2 * offsetY),
+  };
   return (
-    <Marker {...marker} ref={drawn} anchor={CENTRE} tracksViewChanges={false}>
+    <Marker
+      {...marker}
+      ref={markerRef}
+      anchor={CENTRE}
+      tracksViewChanges={false}>
       <View
         collapsable={false}
-        style={style}
-        onLayout={() => drawn.current?.redraw()}>
+        style={padding}
+        onLayout={() => markerRef.current?.redraw()}>
         {children}
       </View>
     </Marker>

@@ -37,22 +37,21 @@ const PinMarker = ({maps, onPress, ...pin}: PinMarkerProps): ReactElement => {
     zIndex: LAYERS.pins + pin.layer,
     onPress: () => onPress(pin.participantId),
   };
-  const paddingSide =
-    pin.labelSide === 'right' ? 'paddingLeft' : 'paddingRight';
+  const labelDirection = pin.labelSide === 'right' ? 1 : -1;
   return (
     <>
       {pin.selected && <maps.Marker {...markerProps} image={selectionRing} />}
       {pin.label !== undefined && (
         <DrawnMarker
-          key={`${pin.marker} ${pin.label}`}
+          key={`${pin.marker} ${pin.label} ${pin.labelSide}`}
           {...markerProps}
           maps={maps}
           // Under every pin, so that no label hides a runner.
           zIndex={LAYERS.labels}
-          // The view is centred on the position, so padding as wide as the tag shifts it to `labelSide`.
-          style={{
-            [paddingSide]: estimateLabelWidth(pin.label) + 2 * LABEL_OFFSET,
-          }}>
+          offsetX={
+            labelDirection * (estimateLabelWidth(pin.label) / 2 + LABEL_OFFSET)
+          }
+          offsetY={0}>
           <MapTag text={pin.label} ink={ink} ground={tint} />
         </DrawnMarker>
       )}

@@ -24,12 +24,16 @@ const SignMarker = ({
   kind,
   text,
   heading = 0,
+  offsetX,
+  offsetY,
   ...position
 }: SignMarkerProps): ReactElement => (
   <DrawnMarker
-    key={`${kind} ${text} ${heading}`}
+    key={`${kind} ${text} ${heading} ${offsetX} ${offsetY}`}
     maps={maps}
     coordinate={toLatLng(position)}
+    offsetX={offsetX}
+    offsetY={offsetY}
     zIndex={LAYERS.signs}>
     {kind === 'arrow' ? (
       // Apple's map ignores a marker's own rotation.
