@@ -9,65 +9,71 @@ export const START_AREA_M = 500;
 /** Up to here along the route, a runner has not left the start. */
 export const START_LINE_M = 100;
 
-/** Whether the route runs from this pass straight into the start, as the end of a lap does. */
-const leadsToStart = (
-  route: RouteIndex,
-  pass: Projection,
-  toStartM: number,
-): boolean =>
-  toStartM < pass.progressM / 3 &&
-  [1, 1.25, 1.5].some(
-    bend =>
-      metresBetween(
-        route.placeAt(pass.progressM + bend * toStartM),
-        route.start,
-      ) < START_LINE_M,
-  );
+/** Ratios of route distance to straight-line distance, from a straight road to a winding one. */
+const SINUOSITIES = [1, 1.25, 1.5];
 
-/** The one candidate of someone at the start line or behind it, else null. */
-export const candidateAtStart = (
+/** Whether the route continues from `projection` directly to the start, as at the end of a lap. */
+const isApproachingStart = (
   route: RouteIndex,
-  place: LatLon,
-  passes: Projection[],
+  {progressM}: Projection,
+  startDistanceM: number,
+): boolean =>
+  startDistanceM < progressM / 3 &&
+  SINUOSITIES.some(sinuosity => {
+    const aheadM = progressM + sinuosity * startDistanceM;
+    // A loop's finish can be apart from its start, whereas a lap passes through it.
+    const toleranceM =
+      aheadM >= route.lengthM ? START_LINE_M : 30 + startDistanceM / 6;
+    return metresBetween(route.placeAt(aheadM), route.start) < toleranceM;
+  });
+
+/** Returns the only candidate for a `position` at or behind the start line, and otherwise null. */
+export const findStartCandidate = (
+  route: RouteIndex,
+  position: LatLon,
+  projections: Projection[],
 ): Candidate | null => {
-  const toStartM = metresBetween(place, route.start);
-  if (toStartM > START_AREA_M) {
+  const startDistanceM = metresBetween(position, route.start);
+  if (startDistanceM > START_AREA_M) {
     return null;
   }
-  const [first] = passes;
+  const [first] = projections;
   if (first.progressM <= START_LINE_M) {
     return createCandidate(first.progressM, 0, 0);
   }
-  return leadsToStart(route, first, toStartM) ? createCandidate(0, 0, 0) : null;
+  return isApproachingStart(route, first, startDistanceM)
+    ? createCandidate(0, 0, 0)
+    : null;
 };
 
-/** With no earlier fix, each pass is as good as the next, and the earliest leads. */
-export const candidatesMidCourse = (
-  passes: Projection[],
-  nearestM: number,
+/** For a first fix, all near projections are plausible, and the earliest has the lowest cost. */
+export const createMidCourseCandidates = (
+  projections: Projection[],
+  minOffsetM: number,
 ): Candidate[] =>
-  passes.map(({progressM, offsetM}, i) =>
+  projections.map(({progressM, offsetM}, i) =>
     createCandidate(
       progressM,
-      i / (i + 2) + Math.max(0, offsetM - nearestM - 15) / 10,
+      i / (i + 2) + Math.max(0, offsetM - minOffsetM - 15) / 10,
       progressM,
     ),
   );
 
-/** A new route may be this much longer behind a runner without costing them the finish. */
-const FORGIVEN_SHARE = 0.1;
+/** A replacement route may add this fraction of its length behind a runner before it counts as skipped. */
+const REROUTE_TOLERANCE_FRACTION = 0.1;
 
-/** On a new route, the pass nearest to the distance already run leads. */
-export const candidatesCarriedOver = (
+/** On a replacement route, the projection nearest to `previous.progressM` has the lowest cost. */
+export const createTransferredCandidates = (
   route: RouteIndex,
-  passes: Projection[],
-  old: Candidate,
+  projections: Projection[],
+  previous: Candidate,
 ): Candidate[] =>
-  passes.map(({progressM}) => {
-    const gainM = progressM - old.progressM;
+  projections.map(({progressM}) => {
+    const deltaM = progressM - previous.progressM;
     return createCandidate(
       progressM,
-      3 * Math.log(1 + Math.abs(gainM) / 100),
-      old.skippedM + Math.max(0, gainM - FORGIVEN_SHARE * route.lengthM),
+      3 * Math.log(1 + Math.abs(deltaM) / 100),
+      previous.skippedM +
+        Math.max(0, deltaM - REROUTE_TOLERANCE_FRACTION * route.lengthM),
     );
   });

@@ -19,8 +19,13 @@ const CORNER_TOLERANCE_M = 300;
 const FAST_RUNNING_SPEED_MS = 6;
 /** The speed limit that applies while the runner's speed is unknown. */
 const DEFAULT_MAX_SPEED_MS = 14;
-/** The mean time between stops, starts and other changes of speed. */
-const MEAN_MANOEUVRE_INTERVAL_S = 1200;
+const MEAN_STOP_S = 300;
+/** The mean time in each motion model before the next manoeuvre. */
+const MEAN_MODEL_DURATION_S: Record<MotionModel, number> = {
+  [STATIONARY]: MEAN_STOP_S,
+  [MANOEUVRING]: 120,
+  [CONSTANT_SPEED]: 1200,
+};
 const REVERSAL_COST = 5;
 
 /** The negative log of Student's t with 4 degrees of freedom, whose heavy tails tolerate outliers. */
@@ -76,7 +81,21 @@ const applyKalmanUpdate = (
   };
 };
 
-/** A nearly uniform distribution over the distances that `movement` allows, favouring shorter ones. */
+/** The prior cost of having covered `fraction` of the distance that `movement` allows. */
+const getDistancePriorCost = (
+  fraction: number,
+  {durationS}: Movement,
+  hasPrediction: boolean,
+): number => {
+  if (!hasPrediction) {
+    return Math.log(1 + 4 * fraction);
+  }
+  // Stop durations are exponentially distributed, so most of a blackout was probably spent moving.
+  const rate = Math.min(2, Math.max(1, durationS) / MEAN_STOP_S);
+  return rate * (1 - fraction) + Math.log((1 - Math.exp(-rate)) / rate);
+};
+
+/** Allows any distance up to that at the runner's recent speed. */
 const applyManoeuvre = (
   from: Candidate,
   progressM: number,
@@ -91,12 +110,10 @@ const applyManoeuvre = (
   const deviationM =
     1.4 * NOISE_M + (forwardM > 0 ? 0.1 * rangeM : 0.5 * from.unmatchedM);
   const hasPrediction = expectedM > 0 && from.unmatchedM === 0;
-  // One manoeuvre makes another more likely.
-  const meanIntervalS =
-    MEAN_MANOEUVRE_INTERVAL_S / (from.model === MANOEUVRING ? 10 : 1);
   const inversePrior = hasPrediction
-    ? 1 + meanIntervalS / Math.max(5, durationS)
+    ? 1 + MEAN_MODEL_DURATION_S[from.model] / Math.max(5, durationS)
     : 1;
+  const fraction = Math.min(1, Math.abs(forwardM) / (rangeM + NOISE_M));
   return {
     progressM,
     deviationM: NOISE_M,
@@ -106,7 +123,7 @@ const applyManoeuvre = (
         Math.max(0, forwardM - rangeM, -forwardM),
         deviationM * deviationM,
       ) +
-      Math.abs(forwardM) / (Math.abs(forwardM) + rangeM + NOISE_M) +
+      getDistancePriorCost(fraction, movement, hasPrediction) +
       (direction === from.direction ? 0 : REVERSAL_COST),
     direction,
     model: MANOEUVRING,

@@ -8,9 +8,9 @@ import type {Candidate, StoredCandidate} from './candidate';
 import {
   START_AREA_M,
   START_LINE_M,
-  candidateAtStart,
-  candidatesCarriedOver,
-  candidatesMidCourse,
+  findStartCandidate,
+  createTransferredCandidates,
+  createMidCourseCandidates,
 } from './firstCandidates';
 import type {Movement} from './motion';
 import {
@@ -176,10 +176,10 @@ export const advanceProgress = (
   const parents = track ? track.candidates.map(unpackCandidate) : [];
 
   if (!track || parents.length === 0) {
-    const startCandidate = candidateAtStart(route, fix, match.projections);
+    const startCandidate = findStartCandidate(route, fix, match.projections);
     const candidates = startCandidate
       ? [startCandidate]
-      : candidatesMidCourse(match.projections, match.offsetM);
+      : createMidCourseCandidates(match.projections, match.offsetM);
     const progress = buildProgress(
       route,
       fix,
@@ -202,7 +202,7 @@ export const advanceProgress = (
     movement.displacementM < 2 * START_LINE_M;
   const startCandidate =
     (isBeforeStart || isAtStart) &&
-    candidateAtStart(route, fix, match.projections);
+    findStartCandidate(route, fix, match.projections);
   if (startCandidate) {
     return buildProgress(
       route,
@@ -255,7 +255,11 @@ export const transferProgress = (route: RouteIndex, track: Track): Progress => {
     return advanceProgress(route, null, track);
   }
   const match = route.findProjections(track, MATCH_TOLERANCE_M);
-  const candidates = candidatesCarriedOver(route, match.projections, best);
+  const candidates = createTransferredCandidates(
+    route,
+    match.projections,
+    best,
+  );
   return buildProgress(
     route,
     track,
