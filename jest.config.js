@@ -7,6 +7,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      // Global lookups are slow in Jest's VM context, and route matching calls `Math` in hot loops.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],
       testPathIgnorePatterns: ['<rootDir>/test/app/'],
       transform: {
