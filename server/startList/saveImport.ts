@@ -7,7 +7,8 @@ import type {Tracking} from '../tracking/tracking';
 import type {Entered, ImportPlan} from './planImport';
 import type {Entry} from './readStartList';
 
-const ROWS_AT_ONCE = 5000;
+const BATCH_SIZE = 5000;
+const MIN_ROWS_FOR_ANALYZE = 1000;
 
 export const readField = (db: Db, eventId: number): Promise<Entered[]> =>
   db
@@ -25,6 +26,14 @@ const asTable = (
   )
 `;
 
+/** Without statistics for the new rows, PostgreSQL sorts the whole event for each page of a list. */
+const updatePlannerStatistics = async (trx: Db): Promise<void> => {
+  await sql`
+    analyze (skip_locked)
+      participants (id, event_id, course_id), runners (participant_id, event_id)
+  `.execute(trx);
+};
+
 export const saveImport = async (
   trx: Db,
   tracking: Tracking,
@@ -32,7 +41,7 @@ export const saveImport = async (
   {additions, updates}: ImportPlan,
 ): Promise<void> => {
   const firstCourse = await courseOfEvent(trx, eventId);
-  for await (const entries of inTurns(additions, ROWS_AT_ONCE)) {
+  for await (const entries of inTurns(additions, BATCH_SIZE)) {
     await sql`
       insert into participants
         (event_id, course_id, name, bib, emergency_contact, email, phone)
@@ -43,7 +52,7 @@ export const saveImport = async (
   }
 
   // An empty cell never wipes a contact that was entered some other way.
-  for await (const slice of inTurns(updates, ROWS_AT_ONCE)) {
+  for await (const slice of inTurns(updates, BATCH_SIZE)) {
     const entries = slice.map(({entry, entered}) => ({
       ...entry,
       id: entered.id,
@@ -69,4 +78,8 @@ export const saveImport = async (
     trx,
     moved.map(({entered}) => entered.id),
   );
+
+  if (additions.length >= MIN_ROWS_FOR_ANALYZE) {
+    await updatePlannerStatistics(trx);
+  }
 };

@@ -1,8 +1,8 @@
 import {isUtf8} from 'node:buffer';
 import {pipeline} from 'node:stream/promises';
 import {CsvError, parse} from 'csv-parse';
-import type {Options} from 'csv-parse';
-import {parse as parseAtOnce} from 'csv-parse/sync';
+import type {Info, Options} from 'csv-parse';
+import {parse as parseSync} from 'csv-parse/sync';
 import {numberText} from '../../core/format';
 import {inTurns} from '../inTurns';
 import {recogniseColumns} from './columns';
@@ -19,10 +19,14 @@ const SLICE_BYTES = 16 * 1024;
 
 /** `row` counts as a spreadsheet does: from 1, and with the empty rows. */
 export type Row = {row: number; cells: string[]};
-export type Header = Row & {separator: string; columns: Column[]};
+export type Header = Row & {
+  byteOffset: number;
+  separator: string;
+  columns: Column[];
+};
 export type Table = {header: Header; rows: Row[]};
 
-const lenient = (delimiter: string): Options => ({
+const getParserOptions = (delimiter: string): Options => ({
   delimiter,
   bom: true,
   record_delimiter: ['\r\r\n', '\r\n', '\n', '\r'],
@@ -35,20 +39,31 @@ const lenient = (delimiter: string): Options => ({
 /** Some exports write `="007"` to make a spreadsheet keep the zeros. */
 const unwrap = (cell: string): string => cell.trim().replace(/^="(.*)"$/, '$1');
 
-/** The header is the row, and the separator the one, that gives the most known columns. */
+/** Parses the first `MAX_TITLE_ROWS` rows with `separator`, each as a possible header. */
+const parseHeaderCandidates = (bytes: Buffer, separator: string): Header[] => {
+  const rowOffsets = [0];
+  const records = parseSync(bytes.subarray(0, SLICE_BYTES), {
+    ...getParserOptions(separator),
+    to: MAX_TITLE_ROWS,
+    skip_records_with_error: true,
+    on_record: (cells, info) => {
+      rowOffsets.push(info.bytes);
+      return cells;
+    },
+  });
+  return records.map((cells, index) => ({
+    row: index + 1,
+    byteOffset: rowOffsets[index],
+    cells,
+    separator,
+    columns: recogniseColumns(cells.map(unwrap)),
+  }));
+};
+
+/** Selects the row and separator that yield the most recognised columns. */
 const findHeader = (bytes: Buffer): Header => {
-  const opening = bytes.subarray(0, SLICE_BYTES);
   const [header] = SEPARATORS.flatMap(separator =>
-    parseAtOnce(opening, {
-      ...lenient(separator),
-      to: MAX_TITLE_ROWS,
-      skip_records_with_error: true,
-    }).map((cells, index) => ({
-      row: index + 1,
-      cells,
-      separator,
-      columns: recogniseColumns(cells.map(unwrap)),
-    })),
+    parseHeaderCandidates(bytes, separator),
   ).sort((a, b) => b.columns.length - a.columns.length);
   if (!header?.columns.length) {
     throw refuseRow(
@@ -59,17 +74,19 @@ const findHeader = (bytes: Buffer): Header => {
   return header;
 };
 
+/**
+ * csv-parse builds an Error for each record whose length differs from the first record's,
+ * which is several times slower. So parsing starts at the header and skips empty lines.
+ */
 const readRows = async (bytes: Buffer, header: Header): Promise<Row[]> => {
   const headerText = header.cells.join();
   const rows: Row[] = [];
-  let row = 0;
-  const keep = (cells: string[]): null => {
-    // Printed lists repeat the header on each page.
-    if (
-      ++row > header.row &&
-      cells.some(unwrap) &&
-      cells.join() !== headerText
-    ) {
+  const getRowNumber = (info: Info): number =>
+    header.row - 1 + info.records + info.empty_lines;
+  const collectRow = (cells: string[], info: Info): null => {
+    const row = getRowNumber(info);
+    // Also drops the header rows that a printed list repeats on each page.
+    if (cells.some(unwrap) && cells.join() !== headerText) {
       rows.push({row, cells: cells.map(unwrap)});
     }
     if (rows.length > MAX_ROWS || row > MAX_ROWS_WITH_EMPTY) {
@@ -80,15 +97,20 @@ const readRows = async (bytes: Buffer, header: Header): Promise<Row[]> => {
     }
     return null;
   };
+  const parser = parse({
+    ...getParserOptions(header.separator),
+    skip_empty_lines: true,
+    on_record: collectRow,
+  });
   try {
     await pipeline(
-      inTurns(bytes, SLICE_BYTES),
-      parse({...lenient(header.separator), on_record: keep}).resume(),
+      inTurns(bytes.subarray(header.byteOffset), SLICE_BYTES),
+      parser.resume(),
     );
   } catch (error) {
     throw error instanceof CsvError
       ? refuseRow(
-          row + 1,
+          getRowNumber(parser.info) + 1,
           'This row cannot be read: it is too long, or a quotation mark in it is never closed.',
         )
       : error;

@@ -156,6 +156,13 @@ test.each([
   await expect(read(file)).rejects.toThrow(cause);
 });
 
+test('row numbers count title rows, multi-line cells and empty lines as a spreadsheet does', async () => {
+  const {entries} = await read(
+    '\uFEFF"Été\n2027"\r\n\r\nBib,Name\r\n1,Ann\r\n\r\n  \r\n,\r\n2,Bo',
+  );
+  expect(entries.map(({row}) => row)).toEqual([4, 8]);
+});
+
 test('a damaged file gives people, problems or a refusal', async () => {
   await fc.assert(
     fc.asyncProperty(
