@@ -5,6 +5,7 @@ import type {RouteIndex} from '../../core/route/routeIndex';
 
 export const MAX_CHECKPOINTS = 100;
 const NEAR_ROUTE_M = 100;
+const MIN_PASS_SEPARATION_M = 500;
 
 export type Spot = LatLon & {distanceM: number};
 type Named = Spot & {name: string};
@@ -26,8 +27,30 @@ const coincide = (a: Spot, b: Spot): boolean =>
   Math.abs(a.distanceM - b.distanceM) < NEAR_ROUTE_M;
 
 /**
- * The checkpoints of a course that has a new route. One that stays keeps its place,
- * cut-off and passages under its new kilometre, and the organiser's own always stay.
+ * Route distances at which `waypoint` becomes a checkpoint. Excludes the start, where a
+ * loop passes its finish waypoint. Of passes in quick succession, keeps the closest.
+ */
+const findPassDistances = (route: RouteIndex, waypoint: Waypoint): number[] => {
+  const passesByOffset = route
+    .passesNear(waypoint, NEAR_ROUTE_M)
+    .filter(({progressM}) => progressM > NEAR_ROUTE_M)
+    .sort((a, b) => a.offsetM - b.offsetM);
+  const distancesM: number[] = [];
+  for (const {progressM} of passesByOffset) {
+    if (
+      distancesM.every(
+        distanceM => Math.abs(distanceM - progressM) >= MIN_PASS_SEPARATION_M,
+      )
+    ) {
+      distancesM.push(progressM);
+    }
+  }
+  return distancesM;
+};
+
+/**
+ * Computes the checkpoints for a new `route`. A kept checkpoint retains its position,
+ * cut-off and passages under a new `distanceM`. Those not `fromWaypoint` are always kept.
  */
 export const fitCheckpoints = (
   route: RouteIndex,
@@ -36,14 +59,14 @@ export const fitCheckpoints = (
 ): CheckpointFit => {
   const fit: CheckpointFit = {kept: [], added: [], warnings: []};
 
-  let offered: Named[] = [];
+  let candidates: Named[] = [];
   for (const waypoint of waypoints) {
-    for (const {progressM} of route.passesNear(waypoint, NEAR_ROUTE_M)) {
-      offered.push({...spotAt(route, progressM), name: waypoint.name});
+    for (const distanceM of findPassDistances(route, waypoint)) {
+      candidates.push({...spotAt(route, distanceM), name: waypoint.name});
     }
-    // So many are turn-by-turn directions, or the passes of a short lap.
-    if (offered.length > MAX_CHECKPOINTS) {
-      offered = [];
+    // More than `MAX_CHECKPOINTS` indicates turn-by-turn directions or a short lap.
+    if (candidates.length > MAX_CHECKPOINTS) {
+      candidates = [];
       fit.warnings.push(
         `The route passes waypoints more than ${MAX_CHECKPOINTS} times, so none became a checkpoint. Add those you need by kilometre.`,
       );
@@ -72,8 +95,9 @@ export const fitCheckpoints = (
         );
       }
     } else if (
-      offered.some(
-        offer => offer.name === moved.name && coincide(offer, moved),
+      candidates.some(
+        candidate =>
+          candidate.name === moved.name && coincide(candidate, moved),
       ) &&
       !fit.kept.some(kept => coincide(kept, moved))
     ) {
@@ -81,9 +105,11 @@ export const fitCheckpoints = (
     }
   }
 
-  for (const offer of offered) {
-    if (![...fit.kept, ...fit.added].some(other => coincide(other, offer))) {
-      fit.added.push(offer);
+  for (const candidate of candidates) {
+    if (
+      ![...fit.kept, ...fit.added].some(other => coincide(other, candidate))
+    ) {
+      fit.added.push(candidate);
     }
   }
   return fit;

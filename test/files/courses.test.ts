@@ -153,3 +153,19 @@ test('only a spare course can be removed', async () => {
   expect((await organiser.delete(main)).body.error).toBe('course_in_use');
   expect((await organiser.delete(`/courses/${spare.id}`)).status).toBe(204);
 });
+
+test('the finish waypoint of a loop creates no checkpoint at the start', async () => {
+  const loop = [at(0), at(1000), at(1000, 1000), at(0, 1000), at(0)];
+  await ok(upload(loop, [{...at(0), name: 'Finish'}]));
+  expect(await checkpoints()).toMatchObject([
+    {distanceM: expect.closeTo(4000, -1)},
+  ]);
+});
+
+test('two passes of a waypoint within 500 m create one checkpoint, at the closer pass', async () => {
+  const finishChute = [at(0, 80), at(1150, 80), at(1150), at(1000)];
+  await ok(upload(finishChute, [{...at(1000), name: 'Finish'}]));
+  expect(await checkpoints()).toMatchObject([
+    {distanceM: expect.closeTo(1380, -1)},
+  ]);
+});
