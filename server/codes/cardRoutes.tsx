@@ -42,8 +42,8 @@ export const cardRoutes: Feature = async (app, {db, settings}) => {
         .where('eventId', '=', params.id)
         .where('code', 'is not', null)
         .$narrowType<{code: NotNull}>()
-        .orderBy(sql`length(bib)`)
-        .orderBy('bib')
+        .orderBy(sql`length(ltrim(bib, '0'))`)
+        .orderBy(sql`ltrim(bib, '0')`)
         .offset(skipped)
         .limit(CARDS_PER_PAGE)
         .execute();

@@ -108,6 +108,16 @@ test("cards come in bib order, with the join link's QR code and names as text", 
   );
 });
 
+test('card order ignores leading zeros in bibs', async () => {
+  const race = await createRace(server);
+  await addEntrant(race, {bib: '12'});
+  await addEntrant(race, {bib: '007'});
+  const html = await ok(
+    race.organiser.get(`/events/${race.event.id}/cards.html`),
+  );
+  expect(html.match(/(?<=<h2>)\d+/g)).toEqual(['007', '12']);
+});
+
 test('the OpenAPI description says what each call does and who may make it', async () => {
   const {paths} = await ok(get('/openapi.json'));
   const calls = Object.values(paths).flatMap(Object.values);
