@@ -3,18 +3,16 @@ import {trackingEndsAt} from '../../core/rules/raceWindow';
 import type {Duty, Engine} from './engine';
 import {createErrand} from './errand';
 import type {Job} from './errand';
-import {ongoingWords, UNSENT_NOTICE} from './noticeWords';
+import {ongoingWords} from './noticeWords';
 import type {Session} from './session';
 import {
+  FLUSH_TIMEOUT_MS,
+  hasPendingUploads,
   hasUnresolvedSos,
   hasUnsentSos,
-  hasUnsentStop,
   isTracking,
 } from './trackerState';
 import type {TrackerState} from './trackerState';
-
-/** How long after STOP the phone goes on trying to deliver from a pocket. */
-const FLUSH_MS = 30 * MINUTE_MS;
 
 /** How long it listens for news of an SOS that nobody resolves. */
 const SOS_WATCH_MS = 12 * HOUR_MS;
@@ -25,10 +23,7 @@ type KeepAlive = Duty & {
 };
 
 const raceDeadline = ({entry}: Session): number =>
-  trackingEndsAt(entry.window.endsAt) + FLUSH_MS;
-
-const hasUndelivered = ({session, queued}: TrackerState): boolean =>
-  session?.refusal === null && (queued > 0 || hasUnsentStop(session));
+  trackingEndsAt(entry.window.endsAt) + FLUSH_TIMEOUT_MS;
 
 /** Until when the app has work to do in a pocket, or null if it has none. */
 const neededUntil = (state: TrackerState, now: number): number | null => {
@@ -40,10 +35,10 @@ const neededUntil = (state: TrackerState, now: number): number | null => {
   const deadlines = [];
   if (isTracking(session)) {
     // Past the deadline, the automatic stop still needs the time to act.
-    deadlines.push(raceDeadline(session), now + FLUSH_MS / 2);
+    deadlines.push(raceDeadline(session), now + FLUSH_TIMEOUT_MS / 2);
   }
-  if (stint?.stoppedAt && hasUndelivered(state)) {
-    deadlines.push(stint.stoppedAt + FLUSH_MS);
+  if (stint?.stoppedAt && hasPendingUploads(state)) {
+    deadlines.push(stint.stoppedAt + FLUSH_TIMEOUT_MS);
   }
   if (sos && !refusal && hasUnresolvedSos(session)) {
     deadlines.push(sos.raisedAt + SOS_WATCH_MS);
@@ -73,10 +68,7 @@ export const createKeepAlive = (engine: Engine): KeepAlive => {
     }
   };
 
-  const stop = async (): Promise<void> => {
-    if (runsUntil && hasUndelivered(store.getState())) {
-      await ports.notices.show(UNSENT_NOTICE).catch(() => {});
-    }
+  const stopService = async (): Promise<void> => {
     await ports.background.stop();
     runsUntil = null;
     store.setState({serviceRefused: false});
@@ -86,7 +78,7 @@ export const createKeepAlive = (engine: Engine): KeepAlive => {
     const state = store.getState();
     const until = neededUntil(state, clock.now());
     if (until === null) {
-      return runsUntil === null ? null : stop;
+      return runsUntil === null ? null : stopService;
     }
     const stopAtMs = until - clock.offsetMs();
     if (!runsUntil || Math.abs(stopAtMs - runsUntil) >= MINUTE_MS) {

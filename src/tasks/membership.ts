@@ -17,7 +17,7 @@ type Membership = Duty & {
   leave(): Promise<void>;
 };
 
-const cannotSave = (): never => {
+const throwStorageError = (): never => {
   throw new Error(
     'This phone could not save your entry. Free some storage and try again.',
   );
@@ -59,30 +59,38 @@ export const createMembership = (engine: Engine): Membership => {
     await forgetToken();
   };
 
-  /** The queue, an unsent SOS and tracking itself carry on under the new token. */
-  const rejoin = async (answer: RedeemAnswer): Promise<void> => {
-    await ports.tokens.set('participant', answer.token).catch(cannotSave);
-    queue.numberFrom(answer.nextSeq, clock.now());
-    store.setState({token: answer.token});
+  /** Keeps the queue, any unsent SOS and the tracking state under the new token. */
+  const renewSession = async (response: RedeemAnswer): Promise<void> => {
+    // The cursor is written first, so that the new token is never stored beside an outdated seq.
+    queue.advanceNextSeq(response.nextSeq, clock.now());
+    if (!(await disk.flush())) {
+      throwStorageError();
+    }
+    await ports.tokens
+      .set('participant', response.token)
+      .catch(throwStorageError);
+    store.setState({token: response.token});
     if (isTracking(engine.session())) {
       changeStint(engine, {startSent: false});
     }
-    engine.update({entry: entryOf(answer), refusal: null});
+    engine.update({entry: entryOf(response), refusal: null});
   };
 
-  const joinAfresh = async (answer: RedeemAnswer): Promise<void> => {
+  const createSession = async (response: RedeemAnswer): Promise<void> => {
     // The old session goes first. Beside the new token, it would send its points to the new event.
     if (!(await forgetSession())) {
-      cannotSave();
+      throwStorageError();
     }
-    await ports.tokens.set('participant', answer.token).catch(cannotSave);
-    await queue.open(answer.participant.id).catch(cannotSave);
-    queue.numberFrom(answer.nextSeq, Date.parse(answer.serverTime));
+    await ports.tokens
+      .set('participant', response.token)
+      .catch(throwStorageError);
+    await queue.open(response.participant.id).catch(throwStorageError);
+    queue.advanceNextSeq(response.nextSeq, Date.parse(response.serverTime));
     const session: Session = {
-      entry: entryOf(answer),
+      entry: entryOf(response),
       confirmed: false,
       disclosure: 'unseen',
-      raceStatus: answer.participant.raceStatus,
+      raceStatus: response.participant.raceStatus,
       stint: null,
       sos: null,
       messages: [],
@@ -90,7 +98,7 @@ export const createMembership = (engine: Engine): Membership => {
       clockOffsetMs: clock.offsetMs(),
     };
     disk.set(SESSION_KEY, JSON.stringify(session));
-    store.setState({session, token: answer.token});
+    store.setState({session, token: response.token});
   };
 
   const join = async (code: string): Promise<void> => {
@@ -100,12 +108,12 @@ export const createMembership = (engine: Engine): Membership => {
     await tellOfLeaving().catch(() => {});
     const deviceId = await ports.device.id();
     const askedAt = clock.steady();
-    const answer = await api.redeem(code, deviceId);
+    const response = await api.redeem(code, deviceId);
     const entry = store.getState().session?.entry;
-    await (entry?.participantId === answer.participant.id
-      ? rejoin(answer)
-      : joinAfresh(answer));
-    takeServerTime(engine, answer.serverTime, askedAt);
+    await (entry?.participantId === response.participant.id
+      ? renewSession(response)
+      : createSession(response));
+    takeServerTime(engine, response.serverTime, askedAt);
   };
 
   const disown = async (): Promise<void> => {

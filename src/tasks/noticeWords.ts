@@ -1,7 +1,11 @@
+import {MINUTE_MS} from '../../core/clock';
 import {STALE_AFTER_MS} from '../../core/rules/staleness';
 import type {Notice} from '../platform/trackerPorts';
+import {MAX_QUEUED_POINTS} from './pointQueue';
 import {
+  FLUSH_TIMEOUT_MS,
   hasGps,
+  hasPendingUploads,
   hasUnsentSos,
   isHome,
   isTracking,
@@ -10,12 +14,6 @@ import {
 import type {TrackerState} from './trackerState';
 
 export type Words = Omit<Notice, 'id'>;
-
-export const UNSENT_NOTICE: Notice = {
-  id: 'unsent',
-  title: 'The committee does not know that you stopped',
-  body: 'Open Sweepline when you have signal, so that it can send the rest of your race.',
-};
 
 export const DEAD_APP_NOTICE: Notice = {
   id: 'dead-app',
@@ -74,6 +72,14 @@ const WARNINGS = {
     title: 'Switch off Battery Saver',
     body: 'It can cut GPS while the screen is off.',
   },
+  'flush-timeout': {
+    title: 'The committee does not know that you stopped',
+    body: 'Open Sweepline when you have signal, so that it can send the rest of your race.',
+  },
+  'queue-full': {
+    title: 'Your oldest positions are being dropped',
+    body: 'The phone has had no signal for too long. It keeps the newest ones.',
+  },
   'off-route': {
     title: 'You are off route',
     body: 'Go back to the last course marking that you saw.',
@@ -90,34 +96,49 @@ export const WARNING_IDS = Object.keys(WARNINGS) as WarningId[];
 
 export const warningNotice = (id: WarningId): Notice => ({id, ...WARNINGS[id]});
 
-/** What is worth taking the phone out of a pocket for. */
-export const warningsOf = (state: TrackerState, now: number): WarningId[] => {
+/** Native code stops the ticks at the flush timeout, so its warning must come earlier. */
+const SERVICE_STOP_MARGIN_MS = 2 * MINUTE_MS;
+
+/** The warnings that should currently have a notification. */
+export const getActiveWarnings = (
+  state: TrackerState,
+  now: number,
+): WarningId[] => {
   const {session, lastFix, readiness} = state;
   if (!session) {
     return [];
   }
   const tracking = isTracking(session);
   const refused = session.refusal !== null;
-  const blocked = tracking && problemsOf(state).some(one => one.blocksStart);
+  const blocked =
+    tracking && problemsOf(state).some(problem => problem.blocksStart);
   const home = isHome(session);
-  const heardAt = Math.max(lastFix?.at ?? 0, session.stint?.startedAt ?? 0);
-  const holds: Record<WarningId, boolean> = {
+  const lastFixOrStartAt = Math.max(
+    lastFix?.at ?? 0,
+    session.stint?.startedAt ?? 0,
+  );
+  const stoppedAt = session.stint?.stoppedAt ?? Infinity;
+  const isActiveById: Record<WarningId, boolean> = {
     'sos-refused': refused && hasUnsentSos(session),
     'signed-out': tracking && refused,
     gps: blocked,
     'gps-silent':
       tracking &&
       !blocked &&
-      now - Math.max(heardAt, state.loadedAt) >= STALE_AFTER_MS,
+      now - Math.max(lastFixOrStartAt, state.loadedAt) >= STALE_AFTER_MS,
     'service-refused': tracking && !blocked && state.serviceRefused,
     // Low Power Mode on iOS leaves the GPS alone.
     'battery-saver':
       tracking && readiness?.os === 'android' && readiness.batterySaver,
+    'flush-timeout':
+      hasPendingUploads(state) &&
+      now - stoppedAt >= FLUSH_TIMEOUT_MS - SERVICE_STOP_MARGIN_MS,
+    'queue-full': state.queued >= MAX_QUEUED_POINTS && state.dropped > 0,
     'off-route':
       state.routeStatus === 'off' &&
       !home &&
       now >= session.entry.courseStartsAt,
     home: tracking && home,
   };
-  return WARNING_IDS.filter(id => holds[id]);
+  return WARNING_IDS.filter(id => isActiveById[id]);
 };

@@ -5,7 +5,7 @@ import {
   DEAD_APP_NOTICE,
   WARNING_IDS,
   warningNotice,
-  warningsOf,
+  getActiveWarnings,
 } from './noticeWords';
 import type {WarningId} from './noticeWords';
 import {linkedSession} from './serverLink';
@@ -27,7 +27,7 @@ export const createWarner = (engine: Engine): Duty => {
   };
 
   return createErrand(engine, () => {
-    const holding = warningsOf(store.getState(), clock.now());
+    const holding = getActiveWarnings(store.getState(), clock.now());
     const id = WARNING_IDS.find(
       one => shown.get(one) !== holding.includes(one),
     );

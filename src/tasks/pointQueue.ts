@@ -14,8 +14,8 @@ import type {Cursor, QueuedPoint} from './storedFormat';
 
 export const MAX_QUEUED_POINTS = 5000;
 
-/** Less than the shortest interval that an event can have. */
-const FASTEST_POINT_MS = 4 * SECOND_MS;
+/** The seqs skipped at each launch: an upper bound on the points sent while writes failed. */
+const LAUNCH_SEQ_GAP = 10_000;
 
 /** A correction of the clock is only as exact as the request that brought it was quick. */
 const CORRECTION_DOUBT_MS = 10 * SECOND_MS;
@@ -24,12 +24,18 @@ const NO_CURSOR: Cursor = {nextSeq: 0, savedAt: 0, dropped: 0};
 
 type Counts = {queued: number; dropped: number};
 
+type UnnumberedPoint = Omit<QueuedPoint, 'seq'>;
+
 /** One participant's unsent points, oldest first. Changes are saved by the disk's next flush. */
 export class PointQueue {
   private readonly disk: Disk;
   private readonly onCount: (counts: Counts) => void;
   private owner = '';
   private points: QueuedPoint[] = [];
+  /** Recorded while no seq is known to be unused. They are newer than all of `points`. */
+  private unnumberedPoints: UnnumberedPoint[] = [];
+  /** The first seq of the launch gap. Null once `cursor.nextSeq` is known to be unused. */
+  private gapStartSeq: number | null = null;
   private cursor = NO_CURSOR;
   private firstOwnSeq = 0;
 
@@ -51,12 +57,15 @@ export class PointQueue {
     this.points = Object.values(points)
       .flatMap(text => readPoint(text) ?? [])
       .sort((a, b) => a.seq - b.seq);
-    this.count();
+    this.firstOwnSeq = (this.newest()?.seq ?? -1) + 1;
+    this.publishCounts();
   }
 
   clear(): void {
     this.disk.remove(cursorKey(this.owner));
     this.cursor = NO_CURSOR;
+    this.gapStartSeq = null;
+    this.unnumberedPoints = [];
     this.remove(this.points);
   }
 
@@ -64,35 +73,48 @@ export class PointQueue {
     return this.cursor.savedAt;
   }
 
-  /** Numbers new points from `seq`, unless that would repeat a number. */
-  numberFrom(seq: number, now: number): void {
-    const afterQueued = (this.newest()?.seq ?? -1) + 1;
-    this.firstOwnSeq = Math.max(seq, this.cursor.nextSeq, afterQueued);
-    this.moveCursor({nextSeq: this.firstOwnSeq, savedAt: now});
-  }
-
   /**
-   * Points are sent even when they cannot be saved, so an earlier process may have used
-   * numbers past the cursor. This skips as many as it could have used by `now`.
+   * Points are uploaded even when writes fail, so an earlier process may have used seqs
+   * beyond the stored cursor, and the server would discard a reused seq as a duplicate.
+   * Suspends numbering until `commitLaunchGap` or `advanceNextSeq` gives an unused seq.
    */
-  skipUnsavedNumbers(now: number): void {
-    const {nextSeq, savedAt} = this.cursor;
-    const skipped = Math.ceil((now - savedAt) / FASTEST_POINT_MS);
-    this.numberFrom(nextSeq + skipped, now);
+  skipLaunchGap(): void {
+    this.gapStartSeq = Math.max(this.cursor.nextSeq, this.firstOwnSeq);
+    this.moveCursor({nextSeq: this.gapStartSeq + LAUNCH_SEQ_GAP});
   }
 
-  add(sample: Omit<QueuedPoint, 'seq'>): void {
-    const point = {...sample, seq: this.cursor.nextSeq};
-    this.points.push(point);
-    this.store(point);
-    const excess = Math.max(0, this.points.length - MAX_QUEUED_POINTS);
-    this.points.splice(0, excess).forEach(({seq}) => this.erase(seq));
-    this.moveCursor({
-      nextSeq: point.seq + 1,
-      savedAt: point.at,
-      dropped: this.cursor.dropped + excess,
-    });
-    this.count();
+  /** Resumes numbering after the launch gap, if the cursor can be written. */
+  async commitLaunchGap(): Promise<void> {
+    if (this.gapStartSeq !== null && (await this.disk.flush())) {
+      this.gapStartSeq = null;
+      this.assignSeqs();
+    }
+  }
+
+  /** Numbers new points from `unusedSeq` or higher. The server has stored no seq that high. */
+  advanceNextSeq(unusedSeq: number, now: number): void {
+    const localSeq = this.gapStartSeq ?? this.cursor.nextSeq;
+    const nextSeq = Math.max(unusedSeq, localSeq, this.firstOwnSeq);
+    if (nextSeq !== this.cursor.nextSeq) {
+      this.moveCursor({nextSeq, savedAt: now});
+    }
+    this.gapStartSeq = null;
+    this.assignSeqs();
+  }
+
+  addPoint(point: UnnumberedPoint): void {
+    if (this.getPointCount() >= MAX_QUEUED_POINTS) {
+      this.dropOldestPoint();
+    }
+    this.unnumberedPoints.push(point);
+    if (this.gapStartSeq === null) {
+      this.assignSeqs();
+    }
+    this.publishCounts();
+  }
+
+  getPointCount(): number {
+    return this.points.length + this.unnumberedPoints.length;
   }
 
   nextBatch(): QueuedPoint[] {
@@ -107,24 +129,43 @@ export class PointQueue {
     const seqs = new Set(points.map(({seq}) => seq));
     seqs.forEach(seq => this.erase(seq));
     this.points = this.points.filter(({seq}) => !seqs.has(seq));
-    this.count();
+    this.publishCounts();
   }
 
-  /** The clock has been corrected by `shiftMs`: so are the points that it stamped wrongly. */
-  restamp(shiftMs: number, now: number): void {
+  /** Applies a clock correction of `shiftMs` to the points recorded with the clock error. */
+  correctTimestamps(shiftMs: number, now: number): void {
     if (Math.abs(shiftMs) <= CORRECTION_DOUBT_MS) {
       return;
     }
-    // A clock falls behind only while the app is dead, since RaceClock sees it go back.
-    const wrong =
+    // RaceClock compensates for a backward jump, so a slow clock dates from before this launch.
+    const affectedPoints =
       shiftMs > 0
         ? this.points.filter(({seq}) => seq >= this.firstOwnSeq)
         : this.sinceLeap(-shiftMs, now - shiftMs);
-    for (const point of wrong) {
+    for (const point of [...affectedPoints, ...this.unnumberedPoints]) {
       point.at = Math.min(now, point.at + shiftMs);
-      this.store(point);
     }
+    affectedPoints.forEach(point => this.store(point));
     this.moveCursor({savedAt: now});
+  }
+
+  private assignSeqs(): void {
+    for (const unnumberedPoint of this.unnumberedPoints.splice(0)) {
+      const point = {...unnumberedPoint, seq: this.cursor.nextSeq};
+      this.points.push(point);
+      this.store(point);
+      this.moveCursor({nextSeq: point.seq + 1, savedAt: point.at});
+    }
+  }
+
+  private dropOldestPoint(): void {
+    const oldestPoint = this.points.shift();
+    if (oldestPoint) {
+      this.erase(oldestPoint.seq);
+    } else {
+      this.unnumberedPoints.shift();
+    }
+    this.moveCursor({dropped: this.cursor.dropped + 1});
   }
 
   /** A clock that leapt ahead left a gap as long between two stamps, unless it leapt before them all. */
@@ -150,7 +191,7 @@ export class PointQueue {
     this.disk.set(cursorKey(this.owner), JSON.stringify(this.cursor));
   }
 
-  private count(): void {
-    this.onCount({queued: this.points.length, dropped: this.cursor.dropped});
+  private publishCounts(): void {
+    this.onCount({queued: this.getPointCount(), dropped: this.cursor.dropped});
   }
 }

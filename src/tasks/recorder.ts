@@ -2,7 +2,7 @@ import {MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {RawFix} from '../platform/trackerPorts';
 import type {Duty, Engine} from './engine';
 import {createFixFilter} from './fixFilter';
-import {nextSample} from './sampler';
+import {sampleFix} from './sampler';
 import type {Sample} from './sampler';
 import type {Position} from './session';
 import {trimDegrees} from './storedFormat';
@@ -31,29 +31,29 @@ export const createRecorder = (
   const {clock, ports, queue, store} = engine;
   const isFresh = createFixFilter(clock);
   let watch: Watch | null = null;
-  let heardAt = -Infinity;
+  let lastFixAt = -Infinity;
   let lastSample: Sample | null = null;
 
-  const record = (fix: RawFix, isFirstOfWatch: boolean): void => {
+  const recordFix = (fix: RawFix, isFirstOfWatch: boolean): void => {
     const state = store.getState();
     if (!isTracking(state.session) || !isFresh(fix, isFirstOfWatch)) {
       return;
     }
-    heardAt = clock.steady();
+    lastFixAt = clock.steady();
     const position: Position = {
       at: clock.now(),
       lat: trimDegrees(fix.lat),
       lon: trimDegrees(fix.lon),
       accuracyM: Math.ceil(fix.accuracyM),
     };
-    const sample = nextSample(lastSample, position, heardAt, {
+    const sample = sampleFix(lastSample, fix, lastFixAt, {
       intervalMs: sampleIntervalMs(state, engine.session().entry),
       heartbeatMs: MINUTE_MS * slowdownOf(state),
     });
     store.setState({lastFix: position});
     if (sample) {
       lastSample = sample;
-      queue.add({
+      queue.addPoint({
         ...position,
         speedMs: fix.speedMs === null ? null : Number(fix.speedMs.toFixed(1)),
         battery: state.readiness?.battery ?? null,
@@ -69,7 +69,7 @@ export const createRecorder = (
       openedWhileCut,
       openedAt: clock.steady(),
       close: ports.location.watch(intervalMs, fix =>
-        engine.launch(() => record(fix, fixes++ === 0)),
+        engine.launch(() => recordFix(fix, fixes++ === 0)),
       ),
     };
   };
@@ -77,7 +77,7 @@ export const createRecorder = (
   // A watch that is cleared soon after it starts can leak, hence at most once a minute.
   const isWornOut = (current: Watch, intervalMs: number): boolean => {
     const now = clock.steady();
-    const silentMs = now - Math.max(heardAt, current.openedAt);
+    const silentMs = now - Math.max(lastFixAt, current.openedAt);
     return (
       now - current.openedAt >= MINUTE_MS &&
       (current.intervalMs !== intervalMs || silentMs >= intervalMs + SILENCE_MS)

@@ -1,5 +1,4 @@
 import {SECOND_MS} from '../../core/clock';
-import {trackingEndsAt} from '../../core/rules/raceWindow';
 import type {Engine} from './engine';
 import type {Session} from './session';
 import {interruptStint} from './stint';
@@ -21,9 +20,7 @@ const restoreSession = async (
   // A flat battery can put a phone's clock back by years.
   const behindMs = Math.max(0, queue.lastSavedAt() - clock.now());
   clock.setOffset(session.clockOffsetMs + behindMs);
-  queue.skipUnsavedNumbers(
-    Math.min(clock.now(), trackingEndsAt(session.entry.window.endsAt)),
-  );
+  queue.skipLaunchGap();
   store.setState({session, token, lastFix: queue.newest() ?? null});
   if (token === null) {
     // As on a phone that was restored from another's backup.

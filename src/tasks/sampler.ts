@@ -1,7 +1,9 @@
 import {metresBetween} from '../../core/geo';
 import type {LatLon} from '../../core/geo';
+import type {RawFix} from '../platform/trackerPorts';
 
 const MIN_MOVE_M = 10;
+const STATIONARY_SPEED_MS = 0.3;
 
 /** A GPS that is asked for a fix each interval gives some a little early. */
 const EARLY_SHARE = 0.2;
@@ -15,24 +17,32 @@ export type Cadence = {
   heartbeatMs: number;
 };
 
+/** The position of a stationary receiver drifts by about its accuracy, which is not movement. */
+const hasMoved = (lastSample: Sample, fix: RawFix): boolean => {
+  const isStationary =
+    fix.speedMs !== null && fix.speedMs < STATIONARY_SPEED_MS;
+  const driftM = isStationary ? fix.accuracyM : 0;
+  return metresBetween(lastSample, fix) >= MIN_MOVE_M + driftM;
+};
+
 /**
- * The new sample if this fix is to be recorded, else null. An early fix takes the slot
- * that it was due in, so that early ones do not add up to a faster rate.
+ * Returns the new sample if `fix` is to be recorded, else null. An early fix gets its
+ * due time as `slotAt`, so that early fixes do not raise the average rate.
  */
-export const nextSample = (
-  last: Sample | null,
-  {lat, lon}: LatLon,
+export const sampleFix = (
+  lastSample: Sample | null,
+  fix: RawFix,
   now: number,
   {intervalMs, heartbeatMs}: Cadence,
 ): Sample | null => {
-  if (!last) {
+  const {lat, lon} = fix;
+  if (!lastSample) {
     return {lat, lon, slotAt: now};
   }
-  const intervals =
-    metresBetween(last, {lat, lon}) >= MIN_MOVE_M
-      ? 1
-      : Math.floor(heartbeatMs / intervalMs);
-  const dueAt = last.slotAt + intervals * intervalMs;
+  const intervalCount = hasMoved(lastSample, fix)
+    ? 1
+    : Math.floor(heartbeatMs / intervalMs);
+  const dueAt = lastSample.slotAt + intervalCount * intervalMs;
   return now >= dueAt - EARLY_SHARE * intervalMs
     ? {lat, lon, slotAt: Math.max(now, dueAt)}
     : null;

@@ -66,7 +66,7 @@ export const takeServerTime = (
 ): void => {
   const shiftMs = clock.correct(serverTime, askedAt);
   if (shiftMs !== 0) {
-    queue.restamp(shiftMs, clock.now());
+    queue.correctTimestamps(shiftMs, clock.now());
     store.setState(({lastFix}) => ({
       lastFix: lastFix && {...lastFix, at: lastFix.at + shiftMs},
     }));

@@ -46,6 +46,12 @@ export const raiseSos = (engine: Engine): void => {
   });
 };
 
+export const dismissResolvedSos = (engine: Engine): void => {
+  if (engine.session().sos?.state === 'resolved') {
+    engine.update({sos: null});
+  }
+};
+
 export const hearOfSos = (
   engine: Engine,
   sos: Sos,

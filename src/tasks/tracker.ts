@@ -15,7 +15,7 @@ import {
 import {createRecorder} from './recorder';
 import {restore, saveClockOffset} from './restore';
 import {createRouteCheck} from './routeCheck';
-import {createSosSender, raiseSos} from './sos';
+import {createSosSender, dismissResolvedSos, raiseSos} from './sos';
 import {beginStint, endStint} from './stint';
 import type {TrackerState} from './trackerState';
 import {createTurns} from './turns';
@@ -47,6 +47,7 @@ export type Tracker = {
   start(): Promise<void>;
   stop(answer?: {withdrawing: boolean}): Promise<void>;
   raiseSos(): Promise<void>;
+  dismissResolvedSos(): Promise<void>;
   leave(): Promise<void>;
   /** Resolves when no write or request is under way. */
   settled(): Promise<void>;
@@ -93,14 +94,15 @@ export const createTracker = (
 
   const inTurn = createTurns();
 
-  const beat = async (): Promise<void> => {
-    // First, so that a call to the phone that never returns holds up no upload.
+  const handleTick = async (): Promise<void> => {
+    // Runs first, so that a native call that never settles cannot block uploads.
     stepDuties();
     await Promise.allSettled([
       perform(() => checkReadiness(engine)),
       perform(async () => {
         await inTurn(() => restore(engine));
         saveClockOffset(engine);
+        await engine.queue.commitLaunchGap();
       }),
     ]);
   };
@@ -118,15 +120,15 @@ export const createTracker = (
 
   const attend = (): Promise<void> => {
     uploader.wantNews();
-    return beat();
+    return handleTick();
   };
 
-  ports.background.onTick(beat);
+  ports.background.onTick(handleTick);
 
   return {
     store,
     now: () => engine.clock.now(),
-    resume: beat,
+    resume: handleTick,
     attend,
     refresh: () => {
       hurry();
@@ -156,6 +158,7 @@ export const createTracker = (
       }),
     stop: answer => act(() => endStint(engine, answer?.withdrawing ?? false)),
     raiseSos: () => act(() => raiseSos(engine)),
+    dismissResolvedSos: () => act(() => dismissResolvedSos(engine)),
     leave: () => act(membership.leave),
     settled: engine.settled,
   };

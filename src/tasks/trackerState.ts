@@ -1,6 +1,6 @@
 import type {RouteStatus} from '../../core/api/participants';
 import type {ReadinessReport} from '../../core/api/readiness';
-import {SECOND_MS} from '../../core/clock';
+import {MINUTE_MS, SECOND_MS} from '../../core/clock';
 import {readinessProblems} from '../../core/readinessProblems';
 import type {ReadinessProblem} from '../../core/readinessProblems';
 import {isLowBattery} from '../../core/rules/battery';
@@ -60,6 +60,12 @@ export const hasUnresolvedSos = ({sos}: Session): boolean =>
 
 export const hasUnsentStop = ({stint}: Session): boolean =>
   stint !== null && stint.stoppedAt !== null && !stint.stopSent;
+
+/** How long after STOP the background service keeps retrying uploads. */
+export const FLUSH_TIMEOUT_MS = 30 * MINUTE_MS;
+
+export const hasPendingUploads = ({session, queued}: TrackerState): boolean =>
+  session?.refusal === null && (queued > 0 || hasUnsentStop(session));
 
 export const isHome = ({raceStatus}: Session): boolean =>
   raceStatus === 'finished' || raceStatus === 'withdrawn';

@@ -70,7 +70,7 @@ export const createUploader = (engine: Engine, news: News): Uploader => {
   };
 
   const sendBatch = async (): Promise<void> => {
-    const before = engine.session();
+    const sessionAtRequest = engine.session();
     const batch = queue.nextBatch();
     const newest = queue.newest();
     const request: UploadRequest = {
@@ -79,15 +79,19 @@ export const createUploader = (engine: Engine, news: News): Uploader => {
         newest && !batch.includes(newest) ? toLocationPoint(newest) : undefined,
       confirmedMessageIds: news.messagesToConfirm(),
     };
-    const answer = await askWithTime(engine, token =>
+    const response = await askWithTime(engine, token =>
       api.upload(token, request),
     );
     queue.remove(batch);
+    queue.advanceNextSeq(response.highestSeq + 1, clock.now());
     answeredAt = clock.steady();
     newsWanted = false;
-    news.hear(answer, before);
-    if (before.stint && before.stint === engine.session().stint) {
-      repeatIfOvertaken(before.stint, answer.state);
+    news.hear(response, sessionAtRequest);
+    if (
+      sessionAtRequest.stint &&
+      sessionAtRequest.stint === engine.session().stint
+    ) {
+      repeatIfOvertaken(sessionAtRequest.stint, response.state);
     }
   };
 
@@ -104,12 +108,12 @@ export const createUploader = (engine: Engine, news: News): Uploader => {
     );
   };
 
-  const nextRequest = (session: Session): Job | null => {
+  const selectNextRequest = (session: Session): Job | null => {
     const {stint} = session;
     if (stint && !stint.startSent) {
       return sendStart;
     }
-    if (queue.newest()) {
+    if (queue.getPointCount() > 0) {
       return sendBatch;
     }
     if (stint && hasUnsentStop(session)) {
@@ -130,7 +134,7 @@ export const createUploader = (engine: Engine, news: News): Uploader => {
 
   const errand = createErrand(engine, () => {
     const session = linkedSession(engine);
-    const request = session && nextRequest(session);
+    const request = session && selectNextRequest(session);
     return request && (() => send(request));
   });
 
