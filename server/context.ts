@@ -18,6 +18,7 @@ export type Foundation = {
   outbox: Outbox;
   push?: PushChannel;
   consoleDir?: string;
+  uploadWorkerPath?: string;
 };
 
 export type Context = Foundation & {tracking: Tracking};

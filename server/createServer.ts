@@ -10,6 +10,7 @@ import {openDatabase, openPool} from './db/database';
 import {migrate} from './db/migrate';
 import {features} from './features';
 import {acceptJson, MAX_JSON_BYTES} from './http/bodies';
+import {closeIdleConnectionsOnShutdown} from './http/connections';
 import {answerError, notFound} from './http/errors';
 import {loggerOptions} from './http/logging';
 import type {LogStream} from './http/logging';
@@ -27,6 +28,8 @@ export type ServerParts = {
   push?: PushChannel;
   /** The built console. Without it, the server has no page at `/`. */
   consoleDir?: string;
+  /** The built `uploadWorker`, which uses the system clock. Without it, uploads are stored on this thread. */
+  uploadWorkerPath?: string;
   /** Standard output by default. */
   logStream?: LogStream;
 };
@@ -40,6 +43,8 @@ const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
   const app = Fastify({
     logger: loggerOptions(settings.logLevel, logStream),
     logController: new LogController({disableRequestLogging: true}),
+    // Requests are not logged, so a child logger per request would only cost CPU.
+    childLoggerFactory: logger => logger,
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: MAX_JSON_BYTES,
     keepAliveTimeout: KEEP_ALIVE_MS,
@@ -53,6 +58,7 @@ const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(notFound('address')));
   acceptJson(app);
+  closeIdleConnectionsOnShutdown(app);
   return app;
 };
 
@@ -60,7 +66,7 @@ const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
 export const createServer = async (
   parts: ServerParts,
 ): Promise<FastifyInstance> => {
-  const {settings, clock, mailer, push, consoleDir} = parts;
+  const {settings, clock, mailer, push, consoleDir, uploadWorkerPath} = parts;
   await migrate(settings.databaseUrl);
   const db = openDatabase(openPool(settings.databaseUrl, POOL_CONNECTIONS));
 
@@ -77,6 +83,7 @@ export const createServer = async (
     outbox,
     push,
     consoleDir,
+    uploadWorkerPath,
   };
   const context: Context = {
     ...foundation,

@@ -18,6 +18,7 @@ const serve = async (): Promise<void> => {
     mailer,
     clock: systemClock,
     consoleDir: join(import.meta.dirname, '../web'),
+    uploadWorkerPath: join(import.meta.dirname, 'uploadWorker.mjs'),
   });
 
   const drain = async (): Promise<void> => {

@@ -12,6 +12,7 @@ import {openDatabase, openPool} from '../db/database';
 import {jsonInTurns, sendJson} from '../http/jsonInTurns';
 import {eventIdQuery, idParams} from '../http/schemas';
 import {answerAlert} from './answerAlert';
+import {locateSos} from './locateSos';
 import {createSosDesk} from './raiseSos';
 import {readLastResolvedAlerts, readUnresolvedAlerts} from './readAlerts';
 
@@ -37,7 +38,19 @@ export const alertRoutes: Feature = async (app, context) => {
         response: {200: alert},
       },
     },
-    ({tokenHash, body}) => raiseSos(tokenHash, body),
+    async ({tokenHash, body, log}) => {
+      const sos = await raiseSos(tokenHash, body);
+      if (body.lat !== undefined) {
+        // Not awaited: the response must not wait for an upload's row lock.
+        locateSos(context, sos).catch(err =>
+          log.warn(
+            {err, alertId: sos.id},
+            'Failed to match an SOS to the route',
+          ),
+        );
+      }
+      return sos;
+    },
   );
 
   app.get(

@@ -74,5 +74,6 @@ export type TrackingTables = {
   alerts: AlertsTable;
   sosCalls: {participantId: number; clientId: string; alertId: number};
   eventChanges: Followed & {eventId: number; topic: LiveTopic};
+  closingEvents: {eventId: number; lastParticipantId: number};
   watch: {onlyRow: Generated<boolean>; keptAt: Date; resumedAt: Date | null};
 };

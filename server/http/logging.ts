@@ -3,10 +3,15 @@ import {DatabaseError} from 'pg';
 
 export type LogStream = {write(line: string): void};
 
-type LoggedError = {type: string; code: string; message: string; stack: string};
+export type RedactedError = {
+  type: string;
+  code: string;
+  message: string;
+  stack: string;
+};
 
 /** PostgreSQL quotes the values of a failed row, which may be a position or a code. */
-const withoutValues = (error: FastifyError): LoggedError => {
+export const redactError = (error: FastifyError): RedactedError => {
   const {name, code, message, stack = ''} = error;
   const quotesData = error instanceof DatabaseError && code.startsWith('22');
   return {
@@ -24,7 +29,7 @@ export const loggerOptions = (
   level,
   stream,
   serializers: {
-    err: withoutValues,
+    err: redactError,
     req: request => ({method: request.method, url: request.routeOptions?.url}),
   },
 });

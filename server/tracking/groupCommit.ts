@@ -12,48 +12,73 @@ export type Commit<Upload, Answer> = (
   group: Upload[],
 ) => Promise<(Answer | Error)[]>;
 
-type Waiting<Upload, Answer> = {
+type QueueEntry<Upload, Answer> = {
   upload: Upload;
   queuedAt: number;
   resolve(answer: Answer): void;
   reject(error: Error): void;
 };
 
-type Lane<Entry> = {waiting: Entry[]; committing: number};
-
-const GROUPS_PER_LANE = 2;
-export const GROUPS_AT_ONCE = 2 * GROUPS_PER_LANE;
-/** Keeps the work on one group short enough for an SOS to slip in between. */
-const GROUP_POINTS = 600;
-/** Fewer uploads than this do better to wait for the group under way. */
-const SECOND_GROUP_UPLOADS = 64;
+export const GROUPS_PER_LANE = 3;
+/** These two bound the event loop time of one group, and with it the latency of an SOS. */
+const MAX_GROUP_POINTS = 1000;
+const MAX_GROUP_UPLOADS = 150;
+/** While a group is in flight, a smaller one is not worth a transaction of its own. */
+const MIN_CONCURRENT_GROUP_UPLOADS = 48;
 export const MAX_WAITING_UPLOADS = 6000;
 /** By then the phone is about to give up and send it again. */
 const MAX_WAIT_MS = 10 * SECOND_MS;
 
+/** Bisects a group whose transaction fails, until only the upload that causes it fails. */
+const commitOrBisect = async <Upload, Answer>(
+  commit: Commit<Upload, Answer>,
+  group: Upload[],
+): Promise<(Answer | Error)[]> => {
+  try {
+    return await commit(group);
+  } catch (error) {
+    if (group.length === 1 || isDatabaseAway(error)) {
+      return group.map(() => error as Error);
+    }
+    const middleIndex = Math.ceil(group.length / 2);
+    return [
+      ...(await commitOrBisect(commit, group.slice(0, middleIndex))),
+      ...(await commitOrBisect(commit, group.slice(middleIndex))),
+    ];
+  }
+};
+
 /**
- * Uploads that arrive while a transaction is under way share the next one, so groups
- * grow with the load and a lone upload never waits. One phone's uploads keep their order.
+ * Uploads that arrive while a transaction is in flight share the next one, so groups
+ * grow with the load and a single upload never waits. One phone's uploads keep their order.
  */
 export const createGroupCommit = <Upload extends Queued, Answer>(
-  commit: Commit<Upload, Answer>,
+  commitByLane: Record<LaneName, Commit<Upload, Answer>>,
 ): ((upload: Upload) => Promise<Answer>) => {
-  type Entry = Waiting<Upload, Answer>;
-  const lanes: Record<LaneName, Lane<Entry>> = {
-    live: {waiting: [], committing: 0},
-    backlog: {waiting: [], committing: 0},
+  type Entry = QueueEntry<Upload, Answer>;
+  type Lane = {
+    commit: Commit<Upload, Answer>;
+    queue: Entry[];
+    inFlightCount: number;
   };
-  const phones = new Map<
-    string,
-    {lane: Lane<Entry>; unanswered: number; group: Entry[] | null}
-  >();
-  let dispatchPlanned = false;
+  type PendingPhone = {
+    lane: Lane;
+    pendingCount: number;
+    inFlightGroup: Entry[] | null;
+  };
 
-  const answer = (entry: Entry, result: Answer | Error): void => {
-    const phone = phones.get(entry.upload.phone)!;
-    phone.group = null;
-    if (--phone.unanswered === 0) {
-      phones.delete(entry.upload.phone);
+  const lanes: Record<LaneName, Lane> = {
+    live: {commit: commitByLane.live, queue: [], inFlightCount: 0},
+    backlog: {commit: commitByLane.backlog, queue: [], inFlightCount: 0},
+  };
+  const pendingPhones = new Map<string, PendingPhone>();
+  let isDispatchScheduled = false;
+
+  const settleEntry = (entry: Entry, result: Answer | Error): void => {
+    const phone = pendingPhones.get(entry.upload.phone)!;
+    phone.inFlightGroup = null;
+    if (--phone.pendingCount === 0) {
+      pendingPhones.delete(entry.upload.phone);
     }
     if (result instanceof Error) {
       entry.reject(result);
@@ -62,66 +87,50 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
     }
   };
 
-  /** Halves a group that the database refuses, until only the upload at fault fails. */
-  const commitOrSplit: Commit<Upload, Answer> = async group => {
-    try {
-      return await commit(group);
-    } catch (error) {
-      if (group.length === 1 || isDatabaseAway(error)) {
-        return group.map(() => error as Error);
-      }
-      const half = Math.ceil(group.length / 2);
-      return [
-        ...(await commitOrSplit(group.slice(0, half))),
-        ...(await commitOrSplit(group.slice(half))),
-      ];
-    }
-  };
-
-  const takeGroup = (lane: Lane<Entry>): Entry[] => {
-    const tooOld = performance.now() - MAX_WAIT_MS;
+  const dequeueGroup = (lane: Lane): Entry[] => {
+    const expiredBefore = performance.now() - MAX_WAIT_MS;
     const group: Entry[] = [];
-    let points = 0;
-    lane.waiting = lane.waiting.filter(entry => {
-      if (points >= GROUP_POINTS) {
-        return true;
+    const remainingEntries: Entry[] = [];
+    let pointCount = 0;
+    for (const entry of lane.queue) {
+      if (pointCount >= MAX_GROUP_POINTS || group.length >= MAX_GROUP_UPLOADS) {
+        remainingEntries.push(entry);
+        continue;
       }
-      const phone = phones.get(entry.upload.phone)!;
-      if (phone.group && phone.group !== group) {
-        return true;
-      }
-      if (entry.queuedAt < tooOld) {
-        answer(entry, unavailable());
+      const phone = pendingPhones.get(entry.upload.phone)!;
+      if (phone.inFlightGroup && phone.inFlightGroup !== group) {
+        remainingEntries.push(entry);
+      } else if (entry.queuedAt < expiredBefore) {
+        settleEntry(entry, unavailable());
       } else {
-        phone.group = group;
+        phone.inFlightGroup = group;
         group.push(entry);
-        points += Math.max(1, entry.upload.points);
+        pointCount += entry.upload.points;
       }
-      return false;
-    });
+    }
+    lane.queue = remainingEntries;
     return group;
   };
 
-  const commitGroup = async (
-    lane: Lane<Entry>,
-    group: Entry[],
-  ): Promise<void> => {
-    lane.committing++;
-    const results = await commitOrSplit(group.map(({upload}) => upload));
-    group.forEach((entry, at) => answer(entry, results[at]));
-    lane.committing--;
-    dispatch();
+  const commitGroup = async (lane: Lane, group: Entry[]): Promise<void> => {
+    lane.inFlightCount++;
+    const uploads = group.map(entry => entry.upload);
+    const results = await commitOrBisect(lane.commit, uploads);
+    group.forEach((entry, index) => settleEntry(entry, results[index]));
+    lane.inFlightCount--;
+    dispatchGroups();
   };
 
-  const hasRoom = ({waiting, committing}: Lane<Entry>): boolean =>
-    committing === 0 ||
-    (committing < GROUPS_PER_LANE && waiting.length >= SECOND_GROUP_UPLOADS);
+  const canStartGroup = ({queue, inFlightCount}: Lane): boolean =>
+    inFlightCount === 0 ||
+    (inFlightCount < GROUPS_PER_LANE &&
+      queue.length >= MIN_CONCURRENT_GROUP_UPLOADS);
 
-  const dispatch = (): void => {
-    dispatchPlanned = false;
+  const dispatchGroups = (): void => {
+    isDispatchScheduled = false;
     for (const lane of [lanes.live, lanes.backlog]) {
-      while (hasRoom(lane)) {
-        const group = takeGroup(lane);
+      while (canStartGroup(lane)) {
+        const group = dequeueGroup(lane);
         if (group.length === 0) {
           break;
         }
@@ -132,21 +141,24 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
 
   return upload =>
     new Promise((resolve, reject) => {
-      const phone = phones.get(upload.phone) ?? {
+      const phone = pendingPhones.get(upload.phone) ?? {
         lane: lanes[upload.lane],
-        unanswered: 0,
-        group: null,
+        pendingCount: 0,
+        inFlightGroup: null,
       };
-      const {waiting} = phone.lane;
-      if (waiting.length >= MAX_WAITING_UPLOADS) {
+      const {queue} = phone.lane;
+      if (queue.length >= MAX_WAITING_UPLOADS) {
         throw unavailable();
       }
-      phone.unanswered++;
-      phones.set(upload.phone, phone);
-      waiting.push({upload, queuedAt: performance.now(), resolve, reject});
-      if (!dispatchPlanned) {
-        dispatchPlanned = true;
-        setImmediate(dispatch);
+      phone.pendingCount++;
+      pendingPhones.set(upload.phone, phone);
+      queue.push({upload, queuedAt: performance.now(), resolve, reject});
+      if (queue.length === MIN_CONCURRENT_GROUP_UPLOADS) {
+        // The store can work on this group while the remaining sockets are read.
+        dispatchGroups();
+      } else if (!isDispatchScheduled) {
+        isDispatchScheduled = true;
+        setImmediate(dispatchGroups);
       }
     });
 };

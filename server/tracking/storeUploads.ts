@@ -160,7 +160,7 @@ const takeUpload = (
   };
 };
 
-export const createUploadStore = (
+export const createUploadTransaction = (
   db: Db,
   clock: Clock,
   readRaces: RaceReader,

@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import type {SosRequest} from '../../core/api/alerts';
 import type {RaceStatus} from '../../core/api/participants';
 import type {Outcome} from '../../core/rules/effects';
 import {highestSeqSeen, withoutPositions} from '../../core/rules/runnerState';
@@ -7,6 +8,7 @@ import {
   applyDeviceReset,
   applyEventClosed,
   applyJoin,
+  applySosFix,
   applyStaffStatus,
   applyStart,
   applyStop,
@@ -17,7 +19,7 @@ import {NO_PLACE} from '../alerts/sosPlace';
 import type {Foundation} from '../context';
 import type {Db} from '../db/database';
 import {createRaceReader} from './races';
-import type {EventRaces, RaceReader} from './races';
+import type {EventRaces} from './races';
 import {
   lockedRunnerColumns,
   lockRunners,
@@ -39,6 +41,12 @@ export type Tracking = {
   stop(trx: Db, participantId: number, withdrawing?: boolean): Promise<void>;
   /** The organiser's reset, or "Not me". */
   resetDevice(trx: Db, participantId: number): Promise<void>;
+  /** Resolves to the runner's new state. */
+  recordSosFix(
+    trx: Db,
+    participantId: number,
+    fix: SosRequest,
+  ): Promise<RunnerState>;
   /** Null undoes what staff set. */
   setRaceStatus(
     trx: Db,
@@ -54,10 +62,10 @@ export type Tracking = {
     participantIds: number[],
     listeningSince: number,
   ): Promise<void>;
-  closeEvent(trx: Db, eventId: number): Promise<void>;
+  /** Stops one batch of the runners with ids above `afterId`, and queues the rest for the closing job. */
+  closeEvent(trx: Db, eventId: number, afterId?: number): Promise<void>;
   /** Removes the event's points, and the positions in its runners' states and alerts. */
   erasePositions(trx: Db, eventId: number): Promise<void>;
-  readRaces: RaceReader;
 };
 
 type Transition = (state: RunnerState, race: Race, now: number) => Outcome;
@@ -135,7 +143,6 @@ export const createTracking = ({
   };
 
   return {
-    readRaces,
     join: async (trx, id) => {
       const [{state}] = await applyToFew(trx, [id], applyJoin);
       return Math.max(0, highestSeqSeen(state)) + 1;
@@ -144,6 +151,12 @@ export const createTracking = ({
     stop: (trx, id, withdrawing) =>
       apply(trx, [id], (...facts) => applyStop(...facts, withdrawing)),
     resetDevice: (trx, id) => apply(trx, [id], applyDeviceReset),
+    recordSosFix: async (trx, id, fix) => {
+      const [change] = await applyToFew(trx, [id], (state, race, now) =>
+        applySosFix(state, race, now, fix),
+      );
+      return change.state;
+    },
     setRaceStatus: (trx, id, status, staffId) =>
       apply(trx, [id], (...facts) => applyStaffStatus(...facts, status), {
         staffId,
@@ -155,8 +168,25 @@ export const createTracking = ({
       apply(trx, ids, (...facts) => applyTime(...facts, listeningSince), {
         listeningSince,
       }),
-    closeEvent: async (trx, eventId) =>
-      apply(trx, await runnersWithState(trx, eventId), applyEventClosed),
+    closeEvent: async (trx, eventId, afterId = 0) => {
+      const rows = await trx
+        .selectFrom('runners')
+        .select('participantId')
+        .where('eventId', '=', eventId)
+        .where('participantId', '>', afterId)
+        .where('state', 'is not', null)
+        .orderBy('participantId')
+        .limit(RUNNERS_AT_ONCE)
+        .execute();
+      const ids = rows.map(row => row.participantId);
+      await apply(trx, ids, applyEventClosed);
+      if (ids.length === RUNNERS_AT_ONCE) {
+        await trx
+          .insertInto('closingEvents')
+          .values({eventId, lastParticipantId: ids.at(-1)!})
+          .execute();
+      }
+    },
     erasePositions: async (trx, eventId) => {
       const ids = await runnersWithState(trx, eventId);
       await apply(trx, ids, state => ({
