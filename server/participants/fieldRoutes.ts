@@ -52,6 +52,7 @@ export const fieldRoutes: Feature = async (app, {db}) => {
             pageOfField(db, eventId, page).$if(out, field =>
               field.where('p.id', 'in', trackingOrOut),
             ),
+            page.afterId,
           ),
         toItem: row => toParticipant(row, assignment.role),
       }),
@@ -96,7 +97,12 @@ export const fieldRoutes: Feature = async (app, {db}) => {
       sendLongList(reply, {
         readPage: page =>
           pageOfField(db, params.id, page)
-            .leftJoin('readiness', 'readiness.participantId', 'p.id')
+            .leftJoin('readiness', join =>
+              join
+                .onRef('readiness.participantId', '=', 'p.id')
+                // The planner does not infer this bound from the one on p.id.
+                .on('readiness.participantId', '>', page.afterId),
+            )
             .select(['report', 'reportedAt'])
             .where('tokenHash', 'is not', null)
             .execute(),

@@ -7,7 +7,7 @@ import type {Db, Tables} from '../db/database';
 import {notFound} from '../http/errors';
 import type {ListPage} from '../http/longList';
 
-type Chosen = SelectQueryBuilder<
+type ParticipantQuery = SelectQueryBuilder<
   Tables & {p: Tables['participants']},
   'p',
   {id: number}
@@ -54,7 +54,7 @@ export const pageOfField = (
   db: Db,
   eventId: number,
   {afterId, limit}: ListPage,
-): Chosen =>
+): ParticipantQuery =>
   db
     .selectFrom('participants as p')
     .select('p.id')
@@ -63,11 +63,14 @@ export const pageOfField = (
     .orderBy('p.id')
     .limit(limit);
 
+/** `afterId` repeats the lower bound of `query`. Without it, a merge join scans `runners` from the first id. */
 export const readParticipantRows = (
-  chosen: Chosen,
+  query: ParticipantQuery,
+  afterId = 0,
 ): Promise<ParticipantRow[]> =>
-  chosen
+  query
     .innerJoin('runners', 'runners.participantId', 'p.id')
+    .where('runners.participantId', '>', afterId)
     .select(['p.eventId', ...ENTRY_COLUMNS, ...TRACKING_COLUMNS])
     .select(hasSos.as('hasSos'))
     .execute();
