@@ -73,4 +73,9 @@ const css = `
   img { display: block; width: 36mm; height: 36mm; }
   .code { font-size: 16pt; }
   .event, .how { font-size: 8.5pt; color: ${brand.secondary}; }
+@media screen and (max-width: 190mm) {
+  header, main { width: 93mm; max-width: 100%; }
+  header { padding: 1rem; }
+  main { grid-template-columns: 100%; }
+}
 `;

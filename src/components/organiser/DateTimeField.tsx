@@ -31,16 +31,28 @@ const DateTimeField = <Values extends FieldValues, Output>({
   const {field, fieldState} = useController({control, name});
   const [day, time = ''] = (field.value ?? '').split('T');
   const [typedTime, setTypedTime] = useState(time);
-  const [choosingDay, setChoosingDay] = useState(false);
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
-  const handleDay = (chosen: string): void => {
-    field.onChange(`${chosen}T${time}`);
-    onDayChange?.(chosen);
+  const handleDayChange = (selectedDay: string): void => {
+    field.onChange(`${selectedDay}T${time}`);
+    onDayChange?.(selectedDay);
   };
 
-  const handleTime = (typed: string): void => {
-    setTypedTime(typed);
-    field.onChange(`${day}T${clockTimeOf(typed)}`);
+  const handleTimeChange = (text: string): void => {
+    setTypedTime(text);
+    field.onChange(`${day}T${clockTimeOf(text)}`);
+  };
+
+  const getTimeError = (): string | undefined => {
+    const {error} = fieldState;
+    const isOnlyDayMissing = !day && time !== '';
+    if (!error || isOnlyDayMissing) {
+      return undefined;
+    }
+    if (error.type === 'custom') {
+      return error.message;
+    }
+    return typedTime ? 'Use 00:00 to 23:59' : 'Enter a time';
   };
 
   return (
@@ -52,7 +64,7 @@ const DateTimeField = <Values extends FieldValues, Output>({
             icon="calendar"
             value={day && format(parseISO(day), 'EEE d MMM yyyy')}
             error={fieldState.invalid && !day ? 'Choose a date' : undefined}
-            onPress={() => setChoosingDay(true)}
+            onPress={() => setIsCalendarOpen(true)}
           />
         </View>
         <View style={styles.time}>
@@ -63,23 +75,19 @@ const DateTimeField = <Values extends FieldValues, Output>({
             inputMode="numeric"
             selectTextOnFocus
             value={typedTime}
-            error={
-              fieldState.invalid && (day || !time)
-                ? 'Use 00:00 to 23:59'
-                : undefined
-            }
-            onChangeText={handleTime}
+            error={getTimeError()}
+            onChangeText={handleTimeChange}
             onBlur={() => setTypedTime(time || typedTime)}
           />
         </View>
       </Cluster>
       {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
-      {choosingDay && (
+      {isCalendarOpen && (
         <CalendarDialog
           title={`${label} date`}
           day={day}
-          onChoose={handleDay}
-          onClose={() => setChoosingDay(false)}
+          onChoose={handleDayChange}
+          onClose={() => setIsCalendarOpen(false)}
         />
       )}
     </View>

@@ -10,7 +10,7 @@ import EventList from './EventList';
 import EventStatusChip from './EventStatusChip';
 import SignOutButton from './SignOutButton';
 
-/** Stands in place of a live screen while no event is watched. */
+/** Replaces a live screen while no event is watched. */
 const EventChooser = (): ReactElement => {
   const ports = usePorts();
   const events = useEvents().data?.items ?? [];
@@ -27,7 +27,7 @@ const EventChooser = (): ReactElement => {
   );
 
   return (
-    <Page title={events.length > 0 ? 'Choose an event to watch' : 'Sweepline'}>
+    <Page title={events.length > 0 ? 'Choose an event to watch' : 'Welcome'}>
       <EventList renderEvent={renderChoice} />
       <SignOutButton />
     </Page>

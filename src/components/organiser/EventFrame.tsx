@@ -6,9 +6,9 @@ import type {StaffEvent} from '../../../core/api/events';
 import IconButton from '../IconButton';
 import Page from '../Page';
 import {useWide} from '../useWide';
-import EventGate from './EventGate';
+import EventLoader from './EventLoader';
 import EventSidebar from './EventSidebar';
-import {sectionsOf} from './sections';
+import {getSections} from './sections';
 import type {SectionName} from './sections';
 
 type EventFrameProps = {
@@ -20,7 +20,7 @@ type EventFrameProps = {
   children(event: StaffEvent): ReactNode;
 };
 
-/** Around each of an event's screens: a way back on a phone, and a sidebar on a laptop. */
+/** The layout of an event's screens: a back button when narrow, a sidebar when wide. */
 const EventFrame = ({
   id,
   section,
@@ -30,10 +30,10 @@ const EventFrame = ({
 }: EventFrameProps): ReactElement => {
   const navigation = useNavigation();
   const wide = useWide();
-  const labelIn = (event: StaffEvent): string | undefined =>
-    sectionsOf(event).find(({name}) => name === section)?.label;
+  const getSectionLabel = (event: StaffEvent): string | undefined =>
+    getSections(event).find(({name}) => name === section)?.label;
 
-  // A link or a reload leaves nothing below in the stack, so the screen above is named.
+  // After a deep link or reload the stack has no previous screen, so `goBack` would do nothing.
   const handleBack = (): void =>
     navigation.dispatch(
       section === 'Event'
@@ -42,16 +42,16 @@ const EventFrame = ({
     );
 
   return (
-    <EventGate id={id} admits={event => labelIn(event) !== undefined}>
+    <EventLoader
+      id={id}
+      isAllowed={event => getSectionLabel(event) !== undefined}>
       {event => (
         <View style={styles.frame}>
           {wide && <EventSidebar event={event} current={section} />}
           <Page
             wide={wide}
             layout={layout}
-            title={
-              subpage ?? (section === 'Event' ? event.name : labelIn(event))
-            }
+            title={subpage ?? getSectionLabel(event)}
             left={
               (!wide || subpage !== undefined) && (
                 <IconButton
@@ -65,7 +65,7 @@ const EventFrame = ({
           </Page>
         </View>
       )}
-    </EventGate>
+    </EventLoader>
   );
 };
 

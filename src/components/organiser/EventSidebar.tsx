@@ -9,7 +9,7 @@ import Cluster from '../Cluster';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
 import EventStatusChip from './EventStatusChip';
-import {sectionsOf} from './sections';
+import {getSections} from './sections';
 import type {Section, SectionName} from './sections';
 
 type EventSidebarProps = {event: StaffEvent; current: SectionName};
@@ -54,7 +54,7 @@ const EventSidebar = ({event, current}: EventSidebarProps): ReactElement => {
           </AppText>
           <EventStatusChip status={event.status} />
         </View>
-        {sectionsOf(event).map(renderLink)}
+        {getSections(event).map(renderLink)}
       </ScrollView>
     </View>
   );

@@ -5,7 +5,7 @@ import type {RaceEvent} from '../../../core/api/events';
 import {eventTimeText} from '../../../core/format';
 import CheckRow from './CheckRow';
 import DateTimeField from './DateTimeField';
-import {zoneText} from './wallClock';
+import {formatTimeZone} from './timeZones';
 
 type OptionalTimeFieldProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
@@ -38,7 +38,7 @@ const OptionalTimeField = <Values extends FieldValues, Output>({
           control={control}
           name={name}
           label={label}
-          hint={`By the clocks in ${zoneText(event.timeZone)}.`}
+          hint={`By the clocks in ${formatTimeZone(event.timeZone)}.`}
         />
       )}
     </>

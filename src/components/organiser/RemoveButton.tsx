@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useStaffAction} from '../../api/staffQueries';
-import AskFirstButton from './AskFirstButton';
+import ConfirmButton from './ConfirmButton';
 
 type RemoveButtonProps = {
   what: string;
@@ -18,7 +18,7 @@ const RemoveButton = ({
 }: RemoveButtonProps): ReactElement => {
   const removing = useStaffAction(api => api.delete(path));
   return (
-    <AskFirstButton
+    <ConfirmButton
       destructive
       kind="link"
       icon="trash"

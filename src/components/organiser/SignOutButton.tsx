@@ -5,7 +5,7 @@ import {useStaffApi} from '../../contexts/StaffApiContext';
 import {forgetStaffSession} from '../../stores/staffStore';
 import {space} from '../../theme';
 import AppText from '../AppText';
-import AskFirstButton from './AskFirstButton';
+import ConfirmButton from './ConfirmButton';
 import {useAccount} from './queries';
 
 const SignOutButton = (): ReactElement => {
@@ -26,7 +26,7 @@ const SignOutButton = (): ReactElement => {
           Signed in as {account.email}
         </AppText>
       )}
-      <AskFirstButton
+      <ConfirmButton
         icon="sign-out"
         label="Sign out"
         question="Sign out?"

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {countText, routeKmText} from '../../../core/format';
+import {numberText, routeKmText} from '../../../core/format';
 import {isStillOut} from '../../../core/rules/raceStatus';
 import type {Runner} from '../../live/field';
 import {useField} from '../../live/useField';
@@ -59,7 +59,8 @@ const WaitingList = ({messageId}: WaitingListProps): ReactElement => {
   return (
     <View>
       <AppText variant="label">
-        {countText(out.length, 'of them is', 'of them are')} out on the course.
+        Out on the course: {numberText(out.length)} of{' '}
+        {numberText(waiting.length)}
       </AppText>
       <FirstFew items={out.concat(others)} renderItem={renderRunner} />
     </View>

@@ -11,6 +11,3 @@ export const clockTimeOf = (typed: string): string => {
     /^(\d{1,2})(?:[:.h ]?(\d\d))?$/.exec(typed.trim()) ?? [];
   return hours ? `${hours.padStart(2, '0')}:${minutes}` : '';
 };
-
-export const zoneText = (timeZone: string): string =>
-  timeZone.replace(/_/g, ' ');

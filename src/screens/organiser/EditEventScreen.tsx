@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
-import EventGate from '../../components/organiser/EventGate';
+import EventLoader from '../../components/organiser/EventLoader';
 import EventForm from '../../components/organiser/events/EventForm';
 import type {ScreenProps} from '../../navigation/routes';
 
 const EditEventScreen = ({route}: ScreenProps<'EditEvent'>): ReactElement => (
-  <EventGate id={route.params.id} admits={({role}) => role === 'organiser'}>
+  <EventLoader
+    id={route.params.id}
+    isAllowed={({role}) => role === 'organiser'}>
     {event => <EventForm key={event.id} event={event} />}
-  </EventGate>
+  </EventLoader>
 );
 
 export default EditEventScreen;

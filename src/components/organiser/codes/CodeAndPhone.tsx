@@ -6,16 +6,16 @@ import Callout from '../../Callout';
 import Cluster from '../../Cluster';
 import Failure from '../../Failure';
 import InfoRow from '../../InfoRow';
-import AskFirstButton from '../AskFirstButton';
+import ConfirmButton from '../ConfirmButton';
 import {useCodeMailing} from './useCodeMailing';
 
 type CodeAndPhoneProps = {participant: Participant};
 
-/** What the help desk does for someone who has lost their code or changed phones. */
+/** A participant's code, with the actions to resend it and to reset its device binding. */
 const CodeAndPhone = ({participant}: CodeAndPhoneProps): ReactElement => {
   const {id, eventId, name, code, email, deviceId, state} = participant;
-  const mailing = useCodeMailing(eventId);
-  const resetting = useStaffAction(api =>
+  const mailMutation = useCodeMailing(eventId);
+  const resetMutation = useStaffAction(api =>
     api.post(`/participants/${id}/reset-device`, {}),
   );
   return (
@@ -25,31 +25,33 @@ const CodeAndPhone = ({participant}: CodeAndPhoneProps): ReactElement => {
         text={code ?? 'No code yet'}
         detail={deviceId ? 'In use on a phone' : 'Not in use on any phone'}
       />
-      <Failure error={mailing.error} />
-      {mailing.isSuccess && (
+      <Failure error={mailMutation.error} />
+      {mailMutation.isSuccess && (
         <Callout tone="good" title={`Queued for ${email}`} />
       )}
-      <Cluster>
-        {deviceId !== null && (
-          <AskFirstButton
-            destructive
-            icon="refresh"
-            label="Reset phone"
-            question="Reset this phone?"
-            consequence={`The phone that ${name} ${state === 'tracking' ? 'is tracking with right now' : 'joined with'} can then send no position and no SOS. The same code can be entered again, on any phone.`}
-            onConfirm={resetting.mutateAsync}
-          />
-        )}
-        {email !== '' && (
-          <Button
-            kind="secondary"
-            icon="envelope"
-            label="Mail the code"
-            busy={mailing.isPending}
-            onPress={() => mailing.mutate([id])}
-          />
-        )}
-      </Cluster>
+      {(deviceId !== null || email !== '') && (
+        <Cluster>
+          {deviceId !== null && (
+            <ConfirmButton
+              destructive
+              icon="refresh"
+              label="Reset phone"
+              question="Reset this phone?"
+              consequence={`The phone that ${name} ${state === 'tracking' ? 'is tracking with right now' : 'joined with'} can then send no position and no SOS. The same code can be entered again, on any phone.`}
+              onConfirm={resetMutation.mutateAsync}
+            />
+          )}
+          {email !== '' && (
+            <Button
+              kind="secondary"
+              icon="envelope"
+              label="Mail the code"
+              busy={mailMutation.isPending}
+              onPress={() => mailMutation.mutate([id])}
+            />
+          )}
+        </Cluster>
+      )}
     </>
   );
 };

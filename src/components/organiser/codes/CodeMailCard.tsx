@@ -14,7 +14,7 @@ import Failure from '../../Failure';
 import Icon from '../../Icon';
 import Loading from '../../Loading';
 import Meter from '../../Meter';
-import AskFirstButton from '../AskFirstButton';
+import ConfirmButton from '../ConfirmButton';
 import FirstFew from '../FirstFew';
 import {useCodeMailing} from './useCodeMailing';
 
@@ -69,7 +69,7 @@ const CodeMailCard = ({eventId, onOpen}: CodeMailCardProps): ReactElement => {
       {delay !== null && <Callout tone="warn" title={delay} />}
       <Failure error={progress.error ?? retrying.error} />
       {unsent > 0 && (
-        <AskFirstButton
+        <ConfirmButton
           kind="primary"
           icon="envelope"
           label={`Mail ${due}`}

@@ -10,7 +10,8 @@ import {colors, fonts, radii, space, tones} from '../../../theme';
 import AppText from '../../AppText';
 import Icon from '../../Icon';
 import Loading from '../../Loading';
-import {SKETCH_SIZE, sketchRoute} from './sketchRoute';
+import {VIEW_BOX_SIZE, projectRoute} from './projectRoute';
+import type {DirectionArrow} from './projectRoute';
 
 type RoutePictureProps = {
   routeId: string;
@@ -18,7 +19,21 @@ type RoutePictureProps = {
   checkpoints?: Checkpoint[];
 };
 
-const {width, height} = SKETCH_SIZE;
+const {width, height} = VIEW_BOX_SIZE;
+
+const renderArrow = (
+  {x, y, angleDeg}: DirectionArrow,
+  index: number,
+): ReactElement => (
+  <Path
+    key={index}
+    d="M7 0L-5 6L-2 0L-5 -6Z"
+    transform={`translate(${x} ${y}) rotate(${angleDeg})`}
+    fill={colors.navy}
+    stroke={colors.row}
+    strokeLinejoin="round"
+  />
+);
 
 const RoutePicture = ({
   routeId,
@@ -27,21 +42,21 @@ const RoutePicture = ({
   const route = useStaffQuery<Route>(`/routes/${routeId}`, {
     staleTime: 'static',
   });
-  const sketch = useMemo(
-    () => route.data && sketchRoute(route.data.points),
+  const projection = useMemo(
+    () => route.data && projectRoute(route.data.points),
     [route.data],
   );
 
-  if (!route.data || !sketch) {
+  if (!route.data || !projection) {
     return <Loading what="the route" query={route} />;
   }
-  const {path, start, finish, place} = sketch;
+  const {path, start, finish, arrows, projectPosition} = projection;
 
   const renderCheckpoint = (
     checkpoint: Checkpoint,
     index: number,
   ): ReactElement => {
-    const {x, y} = place(checkpoint);
+    const {x, y} = projectPosition(checkpoint);
     const tone = checkpoint.staffed ? tones.info : tones.plain;
     return (
       <G key={checkpoint.id}>
@@ -72,7 +87,7 @@ const RoutePicture = ({
       role="img"
       aria-label={`The shape of the route, ${lengthText(route.data.lengthM)} long`}
       style={styles.frame}>
-      <View style={styles.sketch}>
+      <View style={styles.canvas}>
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
           <Path
             d={path}
@@ -82,6 +97,7 @@ const RoutePicture = ({
             strokeLinejoin="round"
             strokeLinecap="round"
           />
+          {arrows.map(renderArrow)}
           <Rect
             x={finish.x - 7}
             y={finish.y - 7}
@@ -100,7 +116,7 @@ const RoutePicture = ({
           {checkpoints.map(renderCheckpoint)}
         </Svg>
       </View>
-      <View style={styles.key}>
+      <View style={styles.legend}>
         <Icon name="circle" size={12} color={tones.good.fill} />
         <AppText variant="caption">Start</AppText>
         <Icon name="square" size={12} color={colors.title} />
@@ -116,8 +132,8 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.row,
   },
-  sketch: {width: '100%', maxWidth: 440, aspectRatio: width / height},
-  key: {
+  canvas: {width: '100%', maxWidth: 440, aspectRatio: width / height},
+  legend: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,

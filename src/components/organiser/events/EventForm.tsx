@@ -33,7 +33,16 @@ import TimeZoneField from './TimeZoneField';
 /** With no event, the form creates one. */
 type EventFormProps = {event?: StaffEvent};
 
-const valuesOf = (event: StaffEvent | undefined): EventInput =>
+// Both times are local ISO strings in one zone, so string order is time order.
+const eventFormSchema = eventInput.refine(
+  ({startsAt, endsAt}) => endsAt > startsAt,
+  {
+    path: ['endsAt'],
+    error: 'Must be after the start',
+  },
+);
+
+const getInitialValues = (event: StaffEvent | undefined): EventInput =>
   event
     ? {
         ...eventInput.parse(event),
@@ -49,9 +58,9 @@ const valuesOf = (event: StaffEvent | undefined): EventInput =>
         raceControlPhone: '',
       };
 
-const changeOf = (before: EventInput, after: EventInput): EventChange => {
+const getEventChange = (before: EventInput, after: EventInput): EventChange => {
   const change = changedFields(before, after);
-  // In another zone, the same clock times are other moments.
+  // The server must convert both local times again when `timeZone` changes.
   return change.timeZone
     ? {...change, startsAt: after.startsAt, endsAt: after.endsAt}
     : change;
@@ -60,21 +69,26 @@ const changeOf = (before: EventInput, after: EventInput): EventChange => {
 const EventForm = ({event}: EventFormProps): ReactElement => {
   const navigation = useNavigation();
   const wide = useWide();
-  const [opened] = useState(() => valuesOf(event));
+  const [initialValues] = useState(() => getInitialValues(event));
   const form = useForm({
-    resolver: zodResolver(eventInput),
-    defaultValues: opened,
+    resolver: zodResolver(eventFormSchema),
+    defaultValues: initialValues,
   });
-  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
-  const saving = useStaffAction((api, input: EventInput) =>
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
+    null,
+  );
+  const saveMutation = useStaffAction((api, input: EventInput) =>
     event
-      ? api.patch<StaffEvent>(`/events/${event.id}`, changeOf(opened, input))
+      ? api.patch<StaffEvent>(
+          `/events/${event.id}`,
+          getEventChange(initialValues, input),
+        )
       : api.post<StaffEvent>('/events', input),
   );
-  const savedId = saving.data?.id;
+  const savedId = saveMutation.data?.id;
 
   usePreventRemove(form.formState.isDirty && !savedId, ({data}) =>
-    setLeaving(data.action),
+    setBlockedAction(data.action),
   );
 
   useEffect(() => {
@@ -83,7 +97,7 @@ const EventForm = ({event}: EventFormProps): ReactElement => {
     }
   }, [navigation, savedId]);
 
-  const handleSave = form.handleSubmit(input => saving.mutate(input));
+  const handleSave = form.handleSubmit(input => saveMutation.mutate(input));
 
   const handleCancel = (): void =>
     navigation.dispatch(
@@ -112,11 +126,11 @@ const EventForm = ({event}: EventFormProps): ReactElement => {
           filled
           icon="check"
           label="Save"
-          disabled={saving.isPending}
+          disabled={saveMutation.isPending}
           onPress={handleSave}
         />
       }
-      footer={saving.error && <Failure error={saving.error} />}>
+      footer={saveMutation.error && <Failure error={saveMutation.error} />}>
       <Columns
         first={
           <Card title="Name and time">
@@ -148,16 +162,16 @@ const EventForm = ({event}: EventFormProps): ReactElement => {
             <Button
               kind="main"
               label={event ? 'Save changes' : 'Create event'}
-              busy={saving.isPending}
+              busy={saveMutation.isPending}
               onPress={handleSave}
             />
           </>
         }
       />
-      {leaving && (
+      {blockedAction && (
         <DiscardDialog
-          onDiscard={() => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
+          onDiscard={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
         />
       )}
     </Page>

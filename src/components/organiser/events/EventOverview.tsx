@@ -1,11 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import type {StaffEvent} from '../../../../core/api/events';
-import {eventDateText, numberText, spanText} from '../../../../core/format';
-import AppText from '../../AppText';
-import Button from '../../Button';
-import Card from '../../Card';
+import {numberText} from '../../../../core/format';
 import Cluster from '../../Cluster';
 import Failure from '../../Failure';
 import InfoRow from '../../InfoRow';
@@ -13,12 +9,12 @@ import Loading from '../../Loading';
 import StatTile from '../../StatTile';
 import Columns from '../Columns';
 import {useSummary} from '../queries';
-import {sectionsOf} from '../sections';
-import {zoneText} from '../wallClock';
+import {getSections} from '../sections';
+import EventHeader from './EventHeader';
+import ExportsCard from './ExportsCard';
 import {preparationOf} from './preparation';
 import StatusCard from './StatusCard';
 import ToDoList from './ToDoList';
-import WatchButton from './WatchButton';
 
 type EventOverviewProps = {event: StaffEvent};
 
@@ -29,82 +25,64 @@ const EventOverview = ({event}: EventOverviewProps): ReactElement => {
   if (!summary.data) {
     return <Loading what="the event" query={summary} />;
   }
-  const {id} = event;
+
+  const {id, role, status} = event;
   const {participants, joined, tracking} = summary.data;
-  const organising = event.role === 'organiser';
   const steps =
-    organising && event.status !== 'closed'
+    role === 'organiser' && status !== 'closed'
       ? preparationOf(event, summary.data)
       : [];
-  const otherSections = sectionsOf(event).filter(
+  const sectionsWithoutStep = getSections(event).filter(
     ({name}) => name !== 'Event' && !steps.some(({screen}) => screen === name),
   );
 
   return (
-    <Columns
-      first={
-        <>
-          <Failure error={summary.error} onRetry={summary.refetch} />
-          {steps.length > 0 && <ToDoList eventId={id} steps={steps} />}
-          {otherSections.map(({name, label, icon}) => (
-            <InfoRow
-              key={name}
-              icon={icon}
-              text={label}
-              onPress={() => navigation.navigate(name, {id})}
-            />
-          ))}
-        </>
-      }
-      second={
-        <>
-          <Cluster>
-            <StatTile
-              across={3}
-              icon="users"
-              label="Entered"
-              value={numberText(participants)}
-            />
-            <StatTile
-              across={3}
-              icon="mobile"
-              label="Joined"
-              value={numberText(joined)}
-            />
-            <StatTile
-              across={3}
-              icon="location-arrow"
-              label="Tracking"
-              value={numberText(tracking)}
-            />
-          </Cluster>
-          <Card title="Details">
-            <View>
-              <AppText>Starts {eventDateText(event, event.startsAt)}</AppText>
-              <AppText>Ends {eventDateText(event, event.endsAt)}</AppText>
-              <AppText variant="caption">
-                {spanText(
-                  Date.parse(event.endsAt) - Date.parse(event.startsAt),
-                )}{' '}
-                · {zoneText(event.timeZone)}
-              </AppText>
-            </View>
+    <>
+      <EventHeader event={event} />
+      <Failure error={summary.error} onRetry={summary.refetch} />
+      <Columns
+        first={
+          <>
+            {steps.length > 0 && <ToDoList eventId={id} steps={steps} />}
+            {sectionsWithoutStep.map(({name, label, description, icon}) => (
+              <InfoRow
+                key={name}
+                icon={icon}
+                text={label}
+                detail={description}
+                onPress={() => navigation.navigate(name, {id})}
+              />
+            ))}
+          </>
+        }
+        second={
+          <>
             <Cluster>
-              {organising && (
-                <Button
-                  kind="secondary"
-                  icon="pencil"
-                  label="Edit event"
-                  onPress={() => navigation.navigate('EditEvent', {id})}
-                />
-              )}
-              <WatchButton event={event} />
+              <StatTile
+                across={3}
+                icon="users"
+                label="Entered"
+                value={numberText(participants)}
+              />
+              <StatTile
+                across={3}
+                icon="mobile"
+                label="Joined"
+                value={numberText(joined)}
+              />
+              <StatTile
+                across={3}
+                icon="location-arrow"
+                label="Tracking"
+                value={numberText(tracking)}
+              />
             </Cluster>
-          </Card>
-          <StatusCard event={event} />
-        </>
-      }
-    />
+            <StatusCard event={event} />
+            {status !== 'draft' && <ExportsCard eventId={id} />}
+          </>
+        }
+      />
+    </>
   );
 };
 

@@ -17,23 +17,23 @@ import Failure from '../../Failure';
 import FormField from '../../FormField';
 import InfoRow from '../../InfoRow';
 import Loading from '../../Loading';
-import AskFirstButton from '../AskFirstButton';
+import ConfirmButton from '../ConfirmButton';
 import Columns from '../Columns';
 import {useAccount} from '../queries';
 
 type StaffEditorProps = {event: StaffEvent};
 
-const roles = {
+const ROLE_OPTIONS = {
   operator: {
     value: 'operator',
     label: 'Operator',
-    powers:
+    description:
       'An operator watches the race, answers alerts and is mailed each SOS. They see no codes.',
   },
   organiser: {
     value: 'organiser',
     label: 'Organiser',
-    powers:
+    description:
       'An organiser can also change the event, see its codes, assign staff and close it.',
   },
 } as const;
@@ -48,10 +48,10 @@ const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
     defaultValues: {email: '', role: 'operator'},
   });
   const role = useController({control: form.control, name: 'role'}).field;
-  const adding = useStaffAction((api, input: StaffAssignment) =>
+  const addMutation = useStaffAction((api, input: StaffAssignment) =>
     api.post(path, input),
   );
-  const removing = useStaffAction((api, userId: string) =>
+  const removeMutation = useStaffAction((api, userId: string) =>
     api.delete(`${path}/${userId}`),
   );
   const organisers = staff.data?.items.filter(
@@ -59,7 +59,7 @@ const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
   );
 
   const handleAdd = form.handleSubmit(input =>
-    adding.mutate(input, {onSuccess: () => form.reset()}),
+    addMutation.mutate(input, {onSuccess: () => form.reset()}),
   );
 
   const renderMember = (member: StaffMember): ReactElement => (
@@ -68,17 +68,18 @@ const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
       icon="user"
       text={member.email}
       detail={
-        roles[member.role].label + (member.userId === ownId ? ' · you' : '')
+        ROLE_OPTIONS[member.role].label +
+        (member.userId === ownId ? ' · you' : '')
       }>
       {organisers?.some(other => other !== member) && (
-        <AskFirstButton
+        <ConfirmButton
           destructive
           kind="link"
           label="Remove"
           spokenLabel={`Remove ${member.email}`}
           question="Remove from the staff?"
           consequence={`${member.email} loses this event at once, on screens that are open too.`}
-          onConfirm={() => removing.mutateAsync(member.userId)}
+          onConfirm={() => removeMutation.mutateAsync(member.userId)}
         />
       )}
     </InfoRow>
@@ -88,6 +89,16 @@ const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
     <Columns
       first={
         <Card title="Add someone">
+          <ChoiceChips
+            wrap
+            label="Role"
+            options={Object.values(ROLE_OPTIONS)}
+            value={role.value}
+            onChange={role.onChange}
+          />
+          <AppText variant="caption">
+            {ROLE_OPTIONS[role.value].description}
+          </AppText>
           <FormField
             control={form.control}
             name="email"
@@ -96,20 +107,14 @@ const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
             autoComplete="off"
             autoCapitalize="none"
             autoCorrect={false}
+            enterKeyHint="done"
+            onSubmitEditing={() => handleAdd()}
           />
-          <ChoiceChips
-            wrap
-            label="Role"
-            options={Object.values(roles)}
-            value={role.value}
-            onChange={role.onChange}
-          />
-          <AppText variant="caption">{roles[role.value].powers}</AppText>
-          <Failure error={adding.error} />
-          {adding.isSuccess && (
+          <Failure error={addMutation.error} />
+          {addMutation.isSuccess && (
             <Callout
               tone="good"
-              title={`${adding.variables.email} can sign in now`}
+              title={`${addMutation.variables.email} can sign in now`}
               detail={`Tell them to open ${serverUrl}, or the Sweepline app.`}
             />
           )}
@@ -117,7 +122,7 @@ const StaffEditor = ({event}: StaffEditorProps): ReactElement => {
             <Button
               icon="plus"
               label="Add to staff"
-              busy={adding.isPending}
+              busy={addMutation.isPending}
               onPress={handleAdd}
             />
           </Cluster>

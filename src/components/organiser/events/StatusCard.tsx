@@ -8,19 +8,19 @@ import Button from '../../Button';
 import Callout from '../../Callout';
 import Card from '../../Card';
 import Cluster from '../../Cluster';
-import AskFirstButton from '../AskFirstButton';
+import ConfirmButton from '../ConfirmButton';
 import {PATIENTLY} from '../queries';
 import CloseEventDialog from './CloseEventDialog';
 
 type StatusCardProps = {event: StaffEvent};
 
-const titles = {
+const STATUS_TITLES = {
   draft: 'This event is a draft',
   live: 'This event is live',
   closed: 'This event is closed',
 };
 
-const explanationOf = (event: StaffEvent): string => {
+const describeStatus = (event: StaffEvent): string => {
   switch (event.status) {
     case 'draft':
       return 'Participants can join now, and start tracking an hour before the start. With a route, it goes live by itself at the start.';
@@ -35,25 +35,27 @@ const explanationOf = (event: StaffEvent): string => {
 
 const StatusCard = ({event}: StatusCardProps): ReactElement => {
   const path = `/events/${event.id}`;
-  const [closing, setClosing] = useState(false);
-  const goingLive = useStaffAction(api => api.patch(path, {status: 'live'}));
-  const erasing = useStaffAction(api =>
+  const [isCloseDialogOpen, setIsCloseDialogOpen] = useState(false);
+  const goLiveMutation = useStaffAction(api =>
+    api.patch(path, {status: 'live'}),
+  );
+  const eraseMutation = useStaffAction(api =>
     api.post(`${path}/erase`, {}, PATIENTLY),
   );
 
   return (
-    <Card title={titles[event.status]}>
-      <AppText>{explanationOf(event)}</AppText>
+    <Card title={STATUS_TITLES[event.status]}>
+      <AppText>{describeStatus(event)}</AppText>
       {event.role === 'organiser' && !event.erasedAt && (
         <Cluster>
           {event.status === 'draft' && (
-            <AskFirstButton
+            <ConfirmButton
               kind="primary"
               icon="play"
               label="Go live"
               question="Go live now?"
               consequence="Participants can start tracking from now on. A live event cannot become a draft again."
-              onConfirm={goingLive.mutateAsync}>
+              onConfirm={goLiveMutation.mutateAsync}>
               {event.courses.some(({route}) => !route) && (
                 <Callout
                   tone="warn"
@@ -61,29 +63,33 @@ const StatusCard = ({event}: StatusCardProps): ReactElement => {
                   detail="Nobody on a course without one raises an off-route alert."
                 />
               )}
-            </AskFirstButton>
+            </ConfirmButton>
           )}
           {event.status === 'closed' ? (
-            <AskFirstButton
+            <ConfirmButton
               destructive
               icon="trash"
               label="Erase positions and contacts"
               question="Erase them for good?"
+              confirmLabel="Erase"
               consequence="Every position, emergency contact, e-mail address and phone number of this event's participants is deleted, and cannot be brought back. Export any trail that you need first."
-              onConfirm={erasing.mutateAsync}
+              onConfirm={eraseMutation.mutateAsync}
             />
           ) : (
             <Button
               kind="secondary"
               icon="lock"
               label="Close event"
-              onPress={() => setClosing(true)}
+              onPress={() => setIsCloseDialogOpen(true)}
             />
           )}
         </Cluster>
       )}
-      {closing && (
-        <CloseEventDialog event={event} onClose={() => setClosing(false)} />
+      {isCloseDialogOpen && (
+        <CloseEventDialog
+          event={event}
+          onClose={() => setIsCloseDialogOpen(false)}
+        />
       )}
     </Card>
   );

@@ -1,7 +1,6 @@
 import {useState} from 'react';
 import type {ReactElement} from 'react';
 import type {List} from '../../../../core/api/common';
-import {foldText} from '../../../../core/foldText';
 import {useStaffQuery} from '../../../api/staffQueries';
 import AppText from '../../AppText';
 import Button from '../../Button';
@@ -10,30 +9,28 @@ import InfoRow from '../../InfoRow';
 import Loading from '../../Loading';
 import TextField from '../../TextField';
 import FirstFew from '../FirstFew';
-import {zoneText} from '../wallClock';
+import {formatTimeZone, searchTimeZones} from '../timeZones';
 
-type TimeZoneDialogProps = {onChoose(zone: string): void; onClose(): void};
+type TimeZoneDialogProps = {onChoose(timeZone: string): void; onClose(): void};
 
 const TimeZoneDialog = ({
   onChoose,
   onClose,
 }: TimeZoneDialogProps): ReactElement => {
-  const zones = useStaffQuery<List<string>>('/time-zones', {
+  const timeZones = useStaffQuery<List<string>>('/time-zones', {
     staleTime: 'static',
   });
   const [query, setQuery] = useState('');
-  const sought = foldText(zoneText(query.trim()));
-  const found = zones.data?.items.filter(zone =>
-    foldText(zoneText(zone)).includes(sought),
-  );
+  const matches =
+    timeZones.data && searchTimeZones(timeZones.data.items, query);
 
-  const renderZone = (zone: string): ReactElement => (
+  const renderTimeZone = (timeZone: string): ReactElement => (
     <InfoRow
-      key={zone}
+      key={timeZone}
       icon="globe"
-      text={zoneText(zone)}
+      text={formatTimeZone(timeZone)}
       onPress={() => {
-        onChoose(zone);
+        onChoose(timeZone);
         onClose();
       }}
     />
@@ -51,12 +48,12 @@ const TimeZoneDialog = ({
         value={query}
         onChangeText={setQuery}
       />
-      {found ? (
-        <FirstFew items={found} renderItem={renderZone} />
+      {matches ? (
+        <FirstFew items={matches} renderItem={renderTimeZone} />
       ) : (
-        <Loading what="time zones" query={zones} />
+        <Loading what="time zones" query={timeZones} />
       )}
-      {found?.length === 0 && (
+      {matches?.length === 0 && (
         <AppText variant="empty">
           Zones are named after large cities. Try the capital, or the largest
           city that keeps the same time.

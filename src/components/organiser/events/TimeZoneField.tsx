@@ -4,7 +4,7 @@ import {useController} from 'react-hook-form';
 import type {Control} from 'react-hook-form';
 import type {EventInput} from '../../../../core/api/events';
 import PickerField from '../PickerField';
-import {zoneText} from '../wallClock';
+import {formatTimeZone} from '../timeZones';
 import TimeZoneDialog from './TimeZoneDialog';
 
 type TimeZoneFieldProps = {control: Control<EventInput>};
@@ -17,7 +17,7 @@ const TimeZoneField = ({control}: TimeZoneFieldProps): ReactElement => {
       <PickerField
         label="Time zone"
         icon="globe"
-        value={zoneText(field.value)}
+        value={formatTimeZone(field.value)}
         error={fieldState.error?.message}
         onPress={() => setChoosing(true)}
       />

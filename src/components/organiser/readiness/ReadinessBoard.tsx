@@ -16,15 +16,16 @@ import Meter from '../../Meter';
 import StatTile from '../../StatTile';
 import {useWide} from '../../useWide';
 import {courseOptions} from '../courseOptions';
+import EmptyState from '../EmptyState';
 import {pollMsFor, useWholeField} from '../queries';
 import RosterList from '../RosterList';
 import PhoneReportDialog from './PhoneReportDialog';
 import {
   groupByReadiness,
   problemLabels,
-  standingOf,
-  standings,
-} from './standing';
+  getReadinessStatus,
+  READINESS_STATUSES,
+} from './readinessStatus';
 
 type ReadinessBoardProps = {event: StaffEvent};
 
@@ -52,30 +53,41 @@ const ReadinessBoard = ({event}: ReadinessBoardProps): ReactElement => {
   if (!people || !groups) {
     return <Loading what="the phones" query={people ? phones : roster} />;
   }
-  const sizeOf = (name: string): number => groups[name]?.length ?? 0;
+  if (roster.data?.length === 0) {
+    return (
+      <EmptyState
+        icon="signal"
+        title="Nobody is entered yet"
+        text="Once participants join with their codes, this board shows whose phone is ready to track."
+      />
+    );
+  }
+
+  const getGroupSize = (name: string): number => groups[name]?.length ?? 0;
   const problemOptions = Object.entries(problemLabels)
-    .filter(([kind]) => sizeOf(kind) > 0 || kind === group)
+    .filter(([kind]) => getGroupSize(kind) > 0 || kind === group)
     .map(([value, label]) => ({
       value,
-      label: `${label} ${numberText(sizeOf(value))}`,
+      label: `${label} (${numberText(getGroupSize(value))})`,
     }));
 
-  const handleGroup = (chosen?: string): void =>
-    setGroup(chosen === group ? undefined : chosen);
+  const toggleGroup = (selectedGroup?: string): void =>
+    setGroup(selectedGroup === group ? undefined : selectedGroup);
 
   const renderPerson = ({id, bib, name}: RosterEntry): ReactElement => {
     const row = phones.data?.get(id);
     const [, reportedAt, problems] = row ?? [];
+    const detailLines = [
+      problems?.map(kind => problemLabels[kind]).join(', '),
+      reportedAt && `As of ${eventTimeText(event, reportedAt, 'd MMM, HH:mm')}`,
+    ];
     return (
       <BibRow
         bib={bib}
         name={name}
-        detail={joinFacts(
-          problems?.map(kind => problemLabels[kind]).join(', '),
-          reportedAt && eventTimeText(event, reportedAt, 'd MMM, HH:mm'),
-        )}
+        detail={detailLines.filter(Boolean).join('\n')}
         onPress={() => setOpenId(id)}>
-        <Chip {...standings[standingOf(row)]} />
+        <Chip {...READINESS_STATUSES[getReadinessStatus(row)]} />
       </BibRow>
     );
   };
@@ -85,11 +97,7 @@ const ReadinessBoard = ({event}: ReadinessBoardProps): ReactElement => {
       <RosterList
         people={group ? (groups[group] ?? []) : people}
         renderPerson={renderPerson}
-        emptyText={
-          people.length > 0
-            ? 'Nobody is in this group.'
-            : 'Nobody is on the start list yet.'
-        }
+        emptyText="Nobody is in this group."
         panel={
           <>
             <Failure error={phones.error} onRetry={phones.refetch} />
@@ -106,21 +114,23 @@ const ReadinessBoard = ({event}: ReadinessBoardProps): ReactElement => {
               />
             )}
             <Meter
-              label={`${numberText(sizeOf('ready'))} of ${numberText(people.length)} ready, as each phone last reported`}
-              value={sizeOf('ready')}
+              label={`${numberText(getGroupSize('ready'))} of ${numberText(people.length)} ready, as each phone last reported`}
+              value={getGroupSize('ready')}
               total={people.length}
             />
             <Cluster>
-              {Object.entries(standings).map(([name, {label, icon}]) => (
-                <StatTile
-                  key={name}
-                  icon={wide ? icon : undefined}
-                  label={label}
-                  value={numberText(sizeOf(name))}
-                  selected={name === group}
-                  onPress={() => handleGroup(name)}
-                />
-              ))}
+              {Object.entries(READINESS_STATUSES).map(
+                ([name, {label, icon}]) => (
+                  <StatTile
+                    key={name}
+                    icon={wide ? icon : undefined}
+                    label={label}
+                    value={numberText(getGroupSize(name))}
+                    selected={name === group}
+                    onPress={() => toggleGroup(name)}
+                  />
+                ),
+              )}
             </Cluster>
             {problemOptions.length > 0 && (
               <ChoiceChips
@@ -128,7 +138,7 @@ const ReadinessBoard = ({event}: ReadinessBoardProps): ReactElement => {
                 label="Problem"
                 options={problemOptions}
                 value={group}
-                onChange={handleGroup}
+                onChange={toggleGroup}
               />
             )}
           </>

@@ -19,8 +19,15 @@ const EditEntryDialog = ({
 }: EditEntryDialogProps): ReactElement => (
   <ParticipantGate participantId={participantId} onClose={onClose}>
     {participant => (
-      <EntryDialog event={event} participant={participant} onClose={onClose}>
-        <CodeAndPhone participant={participant} />
+      <EntryDialog
+        event={event}
+        participant={participant}
+        onClose={onClose}
+        header={
+          event.status !== 'closed' && (
+            <CodeAndPhone participant={participant} />
+          )
+        }>
         <RemoveButton
           what="participant"
           path={`/participants/${participantId}`}

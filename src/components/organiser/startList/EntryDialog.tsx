@@ -1,9 +1,13 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import type {ReactElement, ReactNode} from 'react';
 import {useController, useForm} from 'react-hook-form';
+import type {TextInputProps} from 'react-native';
 import type {StaffEvent} from '../../../../core/api/events';
 import {participantInput} from '../../../../core/api/participants';
-import type {Participant} from '../../../../core/api/participants';
+import type {
+  Participant,
+  ParticipantInput,
+} from '../../../../core/api/participants';
 import AppText from '../../AppText';
 import ChoiceChips from '../../ChoiceChips';
 import FormField from '../../FormField';
@@ -12,10 +16,12 @@ import FormDialog from '../FormDialog';
 
 type EntryDialogProps = {
   event: StaffEvent;
-  /** With none, the dialog adds one. */
+  /** Omit to add a participant. */
   participant?: Participant;
   onClose(): void;
-  /** Shown below the fields. */
+  /** Rendered above the fields. */
+  header?: ReactNode;
+  /** Rendered below the fields. */
   children?: ReactNode;
 };
 
@@ -23,6 +29,7 @@ const EntryDialog = ({
   event,
   participant,
   onClose,
+  header,
   children,
 }: EntryDialogProps): ReactElement => {
   const form = useForm({
@@ -37,12 +44,19 @@ const EntryDialog = ({
     },
   });
   const course = useController({control: form.control, name: 'courseId'}).field;
-  // The browser would offer the organiser's own name and number.
-  const field = {
+  // Autocomplete would suggest the organiser's own name and number.
+  const commonProps = {
     control: form.control,
     autoComplete: 'off',
     autoCorrect: false,
   } as const;
+  const getNextFieldProps = (
+    nextField: keyof ParticipantInput,
+  ): TextInputProps => ({
+    enterKeyHint: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextField),
+  });
 
   return (
     <FormDialog
@@ -55,15 +69,18 @@ const EntryDialog = ({
       }
       form={form}
       onClose={onClose}>
+      {header}
       <FormField
-        {...field}
+        {...commonProps}
+        {...getNextFieldProps('bib')}
         name="name"
         label="Name"
         autoCapitalize="words"
         autoFocus={!participant}
       />
       <FormField
-        {...field}
+        {...commonProps}
+        {...getNextFieldProps('emergencyContact')}
         name="bib"
         label="Bib"
         autoCapitalize="characters"
@@ -81,20 +98,22 @@ const EntryDialog = ({
         </>
       )}
       <FormField
-        {...field}
+        {...commonProps}
+        {...getNextFieldProps('email')}
         name="emergencyContact"
         label="Emergency contact"
         placeholder="Name and phone number"
       />
       <FormField
-        {...field}
+        {...commonProps}
+        {...getNextFieldProps('phone')}
         name="email"
         label="E-mail address (optional)"
         inputMode="email"
         autoCapitalize="none"
       />
       <FormField
-        {...field}
+        {...commonProps}
         name="phone"
         label="Mobile number (optional)"
         inputMode="tel"

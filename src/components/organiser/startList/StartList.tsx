@@ -15,6 +15,7 @@ import Failure from '../../Failure';
 import Icon from '../../Icon';
 import Loading from '../../Loading';
 import {courseLabel} from '../courseOptions';
+import EmptyState from '../EmptyState';
 import RosterList from '../RosterList';
 import EditEntryDialog from './EditEntryDialog';
 import EntryDialog from './EntryDialog';
@@ -24,14 +25,14 @@ type StartListProps = {event: StaffEvent};
 const StartList = ({event}: StartListProps): ReactElement => {
   const navigation = useNavigation();
   const roster = useRoster(event.id);
-  const [adding, setAdding] = useState(false);
+  const [isAddDialogOpen, setIsAddDialogOpen] = useState(false);
   const [editedId, setEditedId] = useState<string | null>(null);
   const people = roster.data;
 
   if (!people) {
     return <Loading what="the start list" query={roster} />;
   }
-  const perCourse = event.courses.map(
+  const courseCounts = event.courses.map(
     ({id, name}) =>
       `${name}: ${numberText(people.filter(({courseId}) => courseId === id).length)}`,
   );
@@ -51,37 +52,52 @@ const StartList = ({event}: StartListProps): ReactElement => {
     </BibRow>
   );
 
+  const addButtons = event.status !== 'closed' && (
+    <>
+      <Button
+        icon="plus"
+        label="Add participant"
+        onPress={() => setIsAddDialogOpen(true)}
+      />
+      <Button
+        kind="secondary"
+        icon="upload"
+        label="Import CSV"
+        onPress={() => navigation.navigate('ImportStartList', {id: event.id})}
+      />
+    </>
+  );
+
   return (
     <>
-      <RosterList
-        people={people}
-        renderPerson={renderPerson}
-        emptyText="Nobody is entered yet. Add a participant, or import the file from your entry system."
-        panel={
-          <Card title={countText(people.length, 'participant')}>
-            {perCourse.length > 1 && (
-              <AppText variant="caption">{joinFacts(...perCourse)}</AppText>
-            )}
-            <Failure error={roster.error} onRetry={roster.refetch} />
-            <Cluster>
-              <Button
-                icon="plus"
-                label="Add participant"
-                onPress={() => setAdding(true)}
-              />
-              <Button
-                kind="secondary"
-                icon="upload"
-                label="Import CSV"
-                onPress={() =>
-                  navigation.navigate('ImportStartList', {id: event.id})
-                }
-              />
-            </Cluster>
-          </Card>
-        }
-      />
-      {adding && <EntryDialog event={event} onClose={() => setAdding(false)} />}
+      {people.length === 0 ? (
+        <EmptyState
+          icon="users"
+          title="Nobody is entered yet"
+          text="Add participants one by one, or import the file from your entry system.">
+          {addButtons}
+        </EmptyState>
+      ) : (
+        <RosterList
+          people={people}
+          renderPerson={renderPerson}
+
+          panel={
+            <Card title={countText(people.length, 'participant')}>
+              {courseCounts.length > 1 && (
+                <AppText variant="caption">
+                  {joinFacts(...courseCounts)}
+                </AppText>
+              )}
+              <Failure error={roster.error} onRetry={roster.refetch} />
+              {addButtons && <Cluster>{addButtons}</Cluster>}
+            </Card>
+          }
+        />
+      )}
+      {isAddDialogOpen && (
+        <EntryDialog event={event} onClose={() => setIsAddDialogOpen(false)} />
+      )}
       {editedId !== null && (
         <EditEntryDialog
           event={event}

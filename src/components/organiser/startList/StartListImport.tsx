@@ -24,6 +24,7 @@ import FileButton from '../FileButton';
 import FirstFew from '../FirstFew';
 import UploadProgress from '../UploadProgress';
 import {useFileUpload} from '../useFileUpload';
+import ExampleFileCard from './ExampleFileCard';
 import ImportPreviewCard from './ImportPreviewCard';
 
 type StartListImportProps = {event: StaffEvent};
@@ -45,32 +46,42 @@ const StartListImport = ({event}: StartListImportProps): ReactElement => {
   const navigation = useNavigation();
   const path = `/events/${event.id}/participants/import`;
   const {upload, sentShare} = useFileUpload();
-  const importing = useStaffAction((_, file: PickedFile) =>
+  const importMutation = useStaffAction((_, file: PickedFile) =>
     upload<ImportAnswer>(path, file),
   );
-  const previewing = useMutation({
+  const previewMutation = useMutation({
     mutationFn: async (file: PickedFile) =>
       (await upload<ImportPreview>(`${path}/preview`, file)).data,
-    onMutate: () => importing.reset(),
+    onMutate: () => importMutation.reset(),
   });
-  const {variables: file, data: preview} = previewing;
-  const busy = previewing.isPending || importing.isPending;
-  const error = previewing.error ?? importing.error;
-  const problems = refusalOf(error)?.problems;
+  const {variables: file, data: preview} = previewMutation;
+  const busy = previewMutation.isPending || importMutation.isPending;
+  const error = previewMutation.error ?? importMutation.error;
+  const problems = refusalOf(error)?.problems ?? [];
 
   return (
     <Columns
       first={
         <Card title={file?.name ?? 'Choose the file'}>
-          <AppText>
-            A CSV file with a column for the bib and one or two for the name.
-            Emergency contact, e-mail, mobile and course are read too.
-          </AppText>
+          {!file && (
+            <AppText>
+              Export the start list from your entry system or spreadsheet as
+              CSV. You see a preview before anything changes.
+            </AppText>
+          )}
           {file && busy && (
             <UploadProgress fileName={file.name} sentShare={sentShare} />
           )}
-          <Failure error={error} />
-          {file && preview && !importing.data && (
+          {problems.length > 0 ? (
+            <Callout
+              tone="danger"
+              title="Nothing was imported"
+              detail="Correct the listed rows in the file, then choose it again."
+            />
+          ) : (
+            <Failure error={error} />
+          )}
+          {file && preview && !importMutation.data && (
             <Callout
               tone="info"
               title={`${numberText(preview.added)} to add, ${numberText(preview.updated)} to update`}
@@ -78,15 +89,15 @@ const StartListImport = ({event}: StartListImportProps): ReactElement => {
               <Button
                 icon="check"
                 label="Import"
-                busy={importing.isPending}
-                onPress={() => importing.mutate(file)}
+                busy={importMutation.isPending}
+                onPress={() => importMutation.mutate(file)}
               />
             </Callout>
           )}
-          {importing.data && (
+          {importMutation.data && (
             <Callout
               tone="good"
-              title={`${countText(importing.data.added, 'participant')} added, ${numberText(importing.data.updated)} updated`}>
+              title={`${countText(importMutation.data.added, 'participant')} added, ${numberText(importMutation.data.updated)} updated`}>
               <Button
                 label="Go on to codes"
                 onPress={() =>
@@ -102,19 +113,24 @@ const StartListImport = ({event}: StartListImportProps): ReactElement => {
               kind={preview ? 'secondary' : 'primary'}
               label={file ? 'Choose another file' : 'Choose CSV file'}
               disabled={busy}
-              onPick={previewing.mutate}
+              onPick={previewMutation.mutate}
             />
           </Cluster>
         </Card>
       }
       second={
-        problems?.length ? (
-          <Card title="Rows to correct">
-            <FirstFew items={problems} renderItem={renderProblem} />
-          </Card>
-        ) : (
-          preview && <ImportPreviewCard event={event} preview={preview} />
-        )
+        <>
+          {problems.length > 0 && (
+            <Card title="Rows to correct">
+              <FirstFew items={problems} renderItem={renderProblem} />
+            </Card>
+          )}
+          {preview ? (
+            <ImportPreviewCard event={event} preview={preview} />
+          ) : (
+            <ExampleFileCard />
+          )}
+        </>
       }
     />
   );

@@ -3,35 +3,42 @@ import type {ComponentProps, ReactElement, ReactNode} from 'react';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
 
-type AskFirstButtonProps = Omit<ComponentProps<typeof Button>, 'onPress'> & {
+type ConfirmButtonProps = Omit<ComponentProps<typeof Button>, 'onPress'> & {
   question: string;
   consequence: string;
+  /** Defaults to `label`. */
+  confirmLabel?: string;
   destructive?: boolean;
   onConfirm(): unknown;
   /** Shown with the question. */
   children?: ReactNode;
 };
 
-const AskFirstButton = ({
+const ConfirmButton = ({
   question,
   consequence,
+  confirmLabel,
   destructive,
   onConfirm,
   children,
   ...button
-}: AskFirstButtonProps): ReactElement => {
-  const [asking, setAsking] = useState(false);
+}: ConfirmButtonProps): ReactElement => {
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
     <>
-      <Button kind="secondary" {...button} onPress={() => setAsking(true)} />
-      {asking && (
+      <Button
+        kind="secondary"
+        {...button}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
         <ConfirmDialog
           title={question}
           text={consequence}
-          confirmLabel={button.label}
+          confirmLabel={confirmLabel ?? button.label}
           destructive={destructive}
           onConfirm={onConfirm}
-          onClose={() => setAsking(false)}>
+          onClose={() => setIsDialogOpen(false)}>
           {children}
         </ConfirmDialog>
       )}
@@ -39,4 +46,4 @@ const AskFirstButton = ({
   );
 };
 
-export default AskFirstButton;
+export default ConfirmButton;

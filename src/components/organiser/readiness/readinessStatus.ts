@@ -3,13 +3,13 @@ import type {ReadinessKind} from '../../../../core/readinessProblems';
 import type {ToneName} from '../../../theme';
 import type {IconName} from '../../Icon';
 
-export const standings = {
+export const READINESS_STATUSES = {
   ready: {label: 'Ready', tone: 'good', icon: 'check'},
-  needs_fix: {label: 'Needs a fix', tone: 'warn', icon: 'wrench'},
+  not_ready: {label: 'Not ready', tone: 'warn', icon: 'wrench'},
   joined: {label: 'Joined', tone: 'info', icon: 'hourglass-half'},
   not_joined: {label: 'Not joined', tone: 'quiet', icon: 'minus-circle'},
 } satisfies Record<string, {label: string; tone: ToneName; icon: IconName}>;
-export type Standing = keyof typeof standings;
+export type ReadinessStatus = keyof typeof READINESS_STATUSES;
 
 export const problemLabels: Record<string, string> = {
   permission: 'Permission',
@@ -21,7 +21,9 @@ export const problemLabels: Record<string, string> = {
   low_battery: 'Low battery',
 } satisfies Record<ReadinessKind, string>;
 
-export const standingOf = (row: ReadinessRow | undefined): Standing => {
+export const getReadinessStatus = (
+  row: ReadinessRow | undefined,
+): ReadinessStatus => {
   if (!row) {
     return 'not_joined';
   }
@@ -29,10 +31,10 @@ export const standingOf = (row: ReadinessRow | undefined): Standing => {
   if (reportedAt === null) {
     return 'joined';
   }
-  return problems.length > 0 ? 'needs_fix' : 'ready';
+  return problems.length > 0 ? 'not_ready' : 'ready';
 };
 
-/** The people under each standing, and under each kind of problem. */
+/** Groups `people` by readiness status, and also by each problem kind. */
 export const groupByReadiness = <Person extends {id: string}>(
   people: readonly Person[],
   rows: Map<string, ReadinessRow>,
@@ -40,7 +42,7 @@ export const groupByReadiness = <Person extends {id: string}>(
   const groups: Record<string, Person[]> = {};
   for (const person of people) {
     const row = rows.get(person.id);
-    for (const group of [standingOf(row), ...(row?.[2] ?? [])]) {
+    for (const group of [getReadinessStatus(row), ...(row?.[2] ?? [])]) {
       (groups[group] ??= []).push(person);
     }
   }

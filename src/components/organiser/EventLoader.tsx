@@ -7,32 +7,46 @@ import Loading from '../Loading';
 import Page from '../Page';
 import EmptyState from './EmptyState';
 
-type EventGateProps = {
+type EventLoaderProps = {
   id: string;
-  admits(event: StaffEvent): boolean;
+  isAllowed(event: StaffEvent): boolean;
   children(event: StaffEvent): ReactElement;
 };
 
-/** Loads the event that a screen is about, or says why that screen cannot open. */
-const EventGate = ({id, admits, children}: EventGateProps): ReactElement => {
+const describeDenial = (
+  event: StaffEvent | undefined,
+): {title: string; text: string} => {
+  if (event?.status === 'closed') {
+    return {
+      title: 'This event is closed',
+      text: `${event.name} can no longer be set up.`,
+    };
+  }
+  return {
+    title: 'Ask an organiser for access',
+    text: event
+      ? `Only organisers of ${event.name} can open this page.`
+      : 'You are not on the staff of this event.',
+  };
+};
+
+/** Renders `children` with event `id`, or an explanation if it is missing or fails `isAllowed`. */
+const EventLoader = ({
+  id,
+  isAllowed,
+  children,
+}: EventLoaderProps): ReactElement => {
   const navigation = useNavigation();
   const events = useEvents();
   const event = events.data?.items.find(item => item.id === id);
 
-  if (event && admits(event)) {
+  if (event && isAllowed(event)) {
     return children(event);
   }
   return (
     <Page title="Events">
       {events.isSuccess && !events.isFetching ? (
-        <EmptyState
-          icon="lock"
-          title="Ask an organiser for access"
-          text={
-            event
-              ? `Only organisers of ${event.name} can open this page.`
-              : 'You are not on the staff of this event.'
-          }>
+        <EmptyState icon="lock" {...describeDenial(event)}>
           <Button
             label="See your events"
             onPress={() => navigation.dispatch(StackActions.popTo('Events'))}
@@ -45,4 +59,4 @@ const EventGate = ({id, admits, children}: EventGateProps): ReactElement => {
   );
 };
 
-export default EventGate;
+export default EventLoader;
