@@ -1,7 +1,7 @@
 import {MANOEUVRING, NOISE_M, createCandidate} from './candidate';
 import type {Candidate} from './candidate';
 import {getResidualCost, isReachable, listTransitions} from './motion';
-import type {Movement} from './motion';
+import type {Movement} from './movement';
 import type {Projection} from './routeIndex';
 
 const MAX_CANDIDATES = 16;

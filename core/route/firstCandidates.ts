@@ -1,6 +1,6 @@
 import {metresBetween} from '../geo';
 import type {LatLon} from '../geo';
-import {createCandidate} from './candidate';
+import {NOISE_M, createCandidate} from './candidate';
 import type {Candidate} from './candidate';
 import type {Projection, RouteIndex} from './routeIndex';
 
@@ -68,12 +68,15 @@ export const createTransferredCandidates = (
   projections: Projection[],
   previous: Candidate,
 ): Candidate[] =>
-  projections.map(({progressM}) => {
+  projections.map(({progressM, offsetM}) => {
     const deltaM = progressM - previous.progressM;
-    return createCandidate(
-      progressM,
-      3 * Math.log(1 + Math.abs(deltaM) / 100),
-      previous.skippedM +
-        Math.max(0, deltaM - REROUTE_TOLERANCE_FRACTION * route.lengthM),
-    );
+    const toleranceM = REROUTE_TOLERANCE_FRACTION * route.lengthM;
+    const cost = 3 * Math.log(1 + Math.abs(deltaM) / 100);
+    const skippedM = previous.skippedM + Math.max(0, deltaM - toleranceM);
+    // A runner who completes a removed section bypasses its replacement, which is not a short cut.
+    const isOnRemovedSection = offsetM > 3 * NOISE_M;
+    return {
+      ...createCandidate(progressM, cost, skippedM),
+      unmatchedM: isOnRemovedSection ? toleranceM : 0,
+    };
   });

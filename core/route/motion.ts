@@ -1,15 +1,6 @@
 import {CONSTANT_SPEED, MANOEUVRING, NOISE_M, STATIONARY} from './candidate';
 import type {Candidate, MotionModel} from './candidate';
-
-/** The movement between two consecutive fixes. */
-export type Movement = {
-  displacementM: number;
-  durationS: number;
-  /** The distance at the runner's recent speed, or 0 while that speed is unknown. */
-  expectedM: number;
-  /** The greatest route distance that counts as covered by this movement. */
-  maxCoveredM: number;
-};
+import type {Movement} from './movement';
 
 /** A candidate's next state under one motion model. `cost` is that of this transition alone. */
 export type Transition = Omit<Candidate, 'skippedM' | 'unmatchedM'>;

@@ -1,9 +1,8 @@
-import {SECOND_MS} from '../clock';
 import {metresBetween} from '../geo';
 import type {LatLon} from '../geo';
 import {advanceCandidates, pruneCandidates} from './advanceCandidates';
 import type {CandidateUpdate} from './advanceCandidates';
-import {STATIONARY, packCandidate, unpackCandidate} from './candidate';
+import {NOISE_M, STATIONARY, packCandidate, unpackCandidate} from './candidate';
 import type {Candidate, StoredCandidate} from './candidate';
 import {
   START_AREA_M,
@@ -12,11 +11,11 @@ import {
   createTransferredCandidates,
   createMidCourseCandidates,
 } from './firstCandidates';
-import type {Movement} from './motion';
+import {measureMovement} from './movement';
+import type {Movement} from './movement';
 import {
   INITIAL_PACE,
   MAX_FIX_INTERVAL_S,
-  getRecentSpeedMs,
   getVehicleDistanceM,
   updatePace,
 } from './pace';
@@ -46,27 +45,6 @@ const PLAUSIBLE_COST = 4.5;
 const MIN_OPTION_SEPARATION_M = 150;
 /** An unmatched candidate is reported only while the fix is within this distance of it. */
 const MAX_HOLD_DISTANCE_M = 300;
-/** The longest part of a gap between fixes that counts towards covering the course. */
-const MAX_COVERED_GAP_S = 15 * 60;
-const DEFAULT_SPEED_MS = 8;
-
-const measureMovement = (track: Track, fix: TimedPosition): Movement => {
-  const displacementM = metresBetween(track, fix);
-  const durationS = Math.max(0, fix.at - track.at) / SECOND_MS;
-  const speedMs = getRecentSpeedMs(track.pace);
-  const extrapolatedM =
-    (speedMs || DEFAULT_SPEED_MS) * Math.min(durationS, MAX_COVERED_GAP_S);
-  return {
-    displacementM,
-    durationS,
-    expectedM: speedMs * durationS,
-    maxCoveredM:
-      1.5 *
-      (durationS > MAX_COVERED_GAP_S
-        ? extrapolatedM
-        : Math.max(displacementM, extrapolatedM)),
-  };
-};
 
 /** Whether the runner crossed the finish between two fixes, and `fix` lies beyond it. */
 const hasOvershotFinish = (
@@ -81,14 +59,15 @@ const hasOvershotFinish = (
     MATCH_TOLERANCE_M;
   const remainingM = route.lengthM - best.progressM;
   return (
-    remainingM < rangeM &&
+    remainingM < movement.displacementM + NOISE_M &&
     best.direction > 0 &&
     best.unmatchedM === 0 &&
     movement.durationS <= MAX_FIX_INTERVAL_S &&
     remainingM + metresBetween(route.finish, fix) <= rangeM &&
     !updates.some(
       ({projection}) =>
-        projection && projection.progressM > best.progressM - MATCH_TOLERANCE_M,
+        projection &&
+        projection.progressM > best.progressM - 2 * MATCH_TOLERANCE_M,
     )
   );
 };
@@ -284,8 +263,7 @@ export const getCoverage = (track: Track): Coverage | null => {
     const candidate = unpackCandidate(stored);
     if (
       candidate.cost <= PLAUSIBLE_COST &&
-      (!earliest ||
-        candidate.progressM < earliest.progressM - MIN_OPTION_SEPARATION_M)
+      (!earliest || candidate.progressM < earliest.progressM - 2 * NOISE_M)
     ) {
       earliest = candidate;
     }

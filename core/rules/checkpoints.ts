@@ -15,7 +15,10 @@ export const findPassages = (
   to: Coverage,
 ): {checkpointId: string; passedAt: number}[] => {
   const passages = [];
-  const coveredFromM = from.reachedM + Math.max(0, to.skippedM - from.skippedM);
+  const hasSkipped = to.skippedM > from.skippedM;
+  const coveredFromM = hasSkipped
+    ? to.reachedM - DEPARTURE_DISTANCE_M
+    : from.reachedM;
   for (const {id, distanceM} of checkpoints) {
     const thresholdM = Math.max(
       DEPARTURE_DISTANCE_M,

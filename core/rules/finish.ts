@@ -3,9 +3,9 @@ import type {Coverage, TimedPosition} from '../route/progress';
 import type {RouteIndex} from '../route/routeIndex';
 
 /** GPS cannot tell this from the line itself. */
-const AT_THE_LINE_M = 25;
+const FINISH_TOLERANCE_M = 25;
 /** The arch is seldom just where the GPX file ends, and STOP says that the runner is done. */
-const STOPPED_AT_THE_LINE_M = 100;
+const STOP_FINISH_TOLERANCE_M = 100;
 export const FINISH_AREA_M = 500;
 
 /** What honest runners lose to cut corners and to a line drawn by hand. */
@@ -20,13 +20,19 @@ const hasCovered = (
   reachedM >= lengthM - Math.min(shortByM, lengthM / 10) &&
   skippedM + vehicleM <= allowanceM(lengthM);
 
-export const hasFinished = (coverage: Coverage, lengthM: number): boolean =>
-  hasCovered(coverage, lengthM, AT_THE_LINE_M);
+/** `coverage` is a filtered estimate that overshoots at a sudden stop, so the fix's `measuredM` must agree. */
+export const hasFinished = (
+  coverage: Coverage,
+  measuredM: number,
+  lengthM: number,
+): boolean =>
+  measuredM >= lengthM - FINISH_TOLERANCE_M &&
+  hasCovered(coverage, lengthM, FINISH_TOLERANCE_M);
 
 export const hasFinishedOnStop = (
   coverage: Coverage,
   lengthM: number,
-): boolean => hasCovered(coverage, lengthM, STOPPED_AT_THE_LINE_M);
+): boolean => hasCovered(coverage, lengthM, STOP_FINISH_TOLERANCE_M);
 
 /** When the line was crossed, between the fixes on each side of it. */
 export const timeAtTheLine = (

@@ -1,85 +1,102 @@
 import {MINUTE_MS} from '../clock';
 import {metresBetween} from '../geo';
 import type {LatLon} from '../geo';
+import type {TimedPosition} from '../route/progress';
 import {isAccurate} from './offRoute';
-import type {Fix} from './pointCheck';
 import type {Race} from './runnerState';
 import {STALE_AFTER_MS} from './staleness';
 
-const STILL_RADIUS_M = 50;
+const DWELL_RADIUS_M = 50;
+/** One fix beyond this distance suspends the alert. The timer restarts only after a second. */
+const DEPARTURE_DISTANCE_M = 200;
 const STAFFED_RADIUS_M = 100;
 const STAFFED_LIMIT_MS = 30 * MINUTE_MS;
-/** The centre stops following after this many fixes, so a slow walker leaves it. */
-const CENTRE_FIXES = 8;
+/** The centre is the mean of this many initial fixes, so it cannot follow a slow walker. */
+const CENTRE_FIX_COUNT = 8;
+/** With fewer fixes, a dwell is not yet evidence of a stop. */
+const CONFIRMED_FIX_COUNT = 3;
 
-/** The spot that a runner has kept to. Its centre is the mean of the first fixes there. */
-export type Stillness = LatLon & {
-  since: number;
-  /** From `since` to the last fix on the spot. */
-  forMs: number;
-  fixes: number;
-  /** The last fix, when it fell just outside: noise, or the first step away. */
-  stray?: [lat: number, lon: number, at: number];
-  /** The spot where tracking began. */
-  first?: true;
+/** A run of fixes within `DWELL_RADIUS_M` of the centre `lat`, `lon`. */
+export type Dwell = LatLon & {
+  startedAt: number;
+  durationMs: number;
+  fixCount: number;
+  /** The previous fix, if it was outside the radius. */
+  outlier?: TimedPosition;
+  /** Set on the dwell in which tracking began. */
+  isInitial?: true;
 };
 
-const spotAt = (lat: number, lon: number, since: number): Stillness => ({
+const startDwell = ({lat, lon, at}: TimedPosition): Dwell => ({
   lat,
   lon,
-  since,
-  forMs: 0,
-  fixes: 1,
+  startedAt: at,
+  durationMs: 0,
+  fixCount: 1,
 });
 
-const towards = (from: number, to: number, share: number): number => {
-  const degrees = ((to - from + 540) % 360) - 180;
-  return Math.round((from + degrees * share) * 1e6) / 1e6;
+const interpolateDegrees = (
+  from: number,
+  to: number,
+  fraction: number,
+): number => {
+  const delta = ((to - from + 540) % 360) - 180;
+  return Math.round((from + delta * fraction) * 1e6) / 1e6;
 };
 
 export const isNotMoving = (
-  still: Stillness,
+  dwell: Dwell,
   race: Pick<Race, 'notMovingMin' | 'checkpoints'>,
-): boolean =>
-  still.forMs >= race.notMovingMin * MINUTE_MS &&
-  (still.forMs >= STAFFED_LIMIT_MS ||
-    !race.checkpoints.some(
-      checkpoint =>
-        checkpoint.staffed &&
-        metresBetween(checkpoint, still) <= STAFFED_RADIUS_M,
-    ));
+): boolean => {
+  if (dwell.durationMs < race.notMovingMin * MINUTE_MS) {
+    return false;
+  }
+  if (
+    dwell.outlier &&
+    metresBetween(dwell, dwell.outlier) > DEPARTURE_DISTANCE_M
+  ) {
+    return false;
+  }
+  const isAtStaffedCheckpoint = race.checkpoints.some(
+    checkpoint =>
+      checkpoint.staffed &&
+      metresBetween(checkpoint, dwell) <= STAFFED_RADIUS_M,
+  );
+  return !isAtStaffedCheckpoint || dwell.durationMs >= STAFFED_LIMIT_MS;
+};
 
-export const nextStillness = (
-  still: Stillness | undefined,
-  fix: Pick<Fix, 'lat' | 'lon' | 'at' | 'accuracyM'>,
-): Stillness => {
-  if (!still) {
-    return {...spotAt(fix.lat, fix.lon, fix.at), first: true};
+export const updateDwell = (
+  dwell: Dwell | undefined,
+  fix: TimedPosition & {accuracyM: number},
+): Dwell => {
+  if (!dwell) {
+    return {...startDwell(fix), isInitial: true};
   }
-  const isSharp = isAccurate(fix.accuracyM);
-  // A vague fix shows movement only when even its near edge is off the spot.
-  const awayM = metresBetween(still, fix) - (isSharp ? 0 : fix.accuracyM);
-  if (awayM > STILL_RADIUS_M) {
-    if (still.stray) {
-      return nextStillness(spotAt(...still.stray), fix);
+  const isConfirmed = dwell.fixCount >= CONFIRMED_FIX_COUNT;
+  // An inaccurate fix is outside only if its whole error circle is.
+  const errorM = isAccurate(fix.accuracyM) ? 0 : fix.accuracyM;
+  if (metresBetween(dwell, fix) - errorM > DWELL_RADIUS_M) {
+    if (dwell.outlier) {
+      return updateDwell(startDwell(dwell.outlier), fix);
     }
-    return still.fixes < 3 || awayM > 4 * STILL_RADIUS_M
-      ? spotAt(fix.lat, fix.lon, fix.at)
-      : {...still, stray: [fix.lat, fix.lon, fix.at]};
+    return isConfirmed
+      ? {...dwell, outlier: {lat: fix.lat, lon: fix.lon, at: fix.at}}
+      : startDwell(fix);
   }
-  const forMs = Math.max(still.forMs, fix.at - still.since);
-  // Passing one place twice, with no fix in between, is what a lap looks like.
-  if (still.fixes < 3 && forMs - still.forMs > STALE_AFTER_MS) {
-    return {...still, since: fix.at, forMs: 0, fixes: still.fixes + 1};
+  const durationMs = Math.max(dwell.durationMs, fix.at - dwell.startedAt);
+  const fixCount = dwell.fixCount + 1;
+  // The same position on both sides of a blackout can be two different laps.
+  if (!isConfirmed && durationMs - dwell.durationMs > STALE_AFTER_MS) {
+    return {...dwell, startedAt: fix.at, durationMs: 0, fixCount};
   }
-  const share =
-    isSharp && still.fixes < CENTRE_FIXES ? 1 / (still.fixes + 1) : 0;
+  const weight =
+    errorM === 0 && fixCount <= CENTRE_FIX_COUNT ? 1 / fixCount : 0;
   return {
-    lat: towards(still.lat, fix.lat, share),
-    lon: towards(still.lon, fix.lon, share),
-    since: still.since,
-    forMs,
-    fixes: still.fixes + 1,
-    first: still.first,
+    lat: interpolateDegrees(dwell.lat, fix.lat, weight),
+    lon: interpolateDegrees(dwell.lon, fix.lon, weight),
+    startedAt: dwell.startedAt,
+    durationMs,
+    fixCount,
+    isInitial: dwell.isInitial,
   };
 };

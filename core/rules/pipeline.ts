@@ -3,7 +3,7 @@ import type {Progress} from '../route/progress';
 import {findPassages} from './checkpoints';
 import type {Outcome} from './effects';
 import {hasFinished, timeAtTheLine} from './finish';
-import {nextStillness} from './notMoving';
+import {updateDwell} from './notMoving';
 import {isAccurate, nextOffRoute} from './offRoute';
 import {checkPoint} from './pointCheck';
 import type {Fix, Rejection} from './pointCheck';
@@ -84,10 +84,10 @@ const testOffRoute = (
   }
 };
 
-/** Checkpoints, a non-starter's return and the finish. */
-const followCourse = (
+/** Records checkpoint passages, a non-starter's movement and the finish. */
+const applyProgress = (
   {state, effects, race, now}: Turn,
-  {track}: Progress,
+  {track, progressM}: Progress,
 ): void => {
   const before = state.track;
   state.track = track;
@@ -106,7 +106,7 @@ const followCourse = (
   const {index} = race.route;
   if (
     state.standing.finishedAt === undefined &&
-    hasFinished(to, index.lengthM)
+    hasFinished(to, progressM, index.lengthM)
   ) {
     state.standing = afterFinish(
       state.standing,
@@ -115,9 +115,8 @@ const followCourse = (
   }
 };
 
-const watchStillness = ({state, race, now}: Turn, fix: Fix): void => {
-  state.still =
-    now < race.startsAt ? undefined : nextStillness(state.still, fix);
+const trackDwell = ({state, race, now}: Turn, fix: Fix): void => {
+  state.dwell = now < race.startsAt ? undefined : updateDwell(state.dwell, fix);
 };
 
 /** The steps that each new point goes through. */
@@ -128,9 +127,9 @@ const processFix = (turn: Turn, fix: Fix): Position => {
   moveMarker(turn, position);
   if (progress && isAccurate(fix.accuracyM)) {
     testOffRoute(turn, fix, progress);
-    followCourse(turn, progress);
+    applyProgress(turn, progress);
   }
-  watchStillness(turn, fix);
+  trackDwell(turn, fix);
   turn.state.seq = fix.seq;
   return position;
 };

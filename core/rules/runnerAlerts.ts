@@ -12,8 +12,15 @@ const REROUTE_GRACE_MS = 15 * MINUTE_MS;
 
 const TYPES: RuleAlertType[] = ['stale', 'off_route', 'not_moving'];
 
-const hasLeftStart = ({state}: Turn, {progressM}: Position): boolean =>
-  progressM === null ? !state.still?.first : progressM > START_LINE_M;
+const hasLeftStart = ({state, race}: Turn, position: Position): boolean => {
+  if (!race.route || position.progressM === null) {
+    return !state.dwell?.isInitial;
+  }
+  return (
+    position.progressM > START_LINE_M ||
+    metresBetween(position, race.route.index.start) > START_AREA_M
+  );
+};
 
 const applies = (
   type: RuleAlertType,
@@ -33,9 +40,9 @@ const applies = (
     case 'not_moving':
       return (
         isOut &&
-        !!state.still &&
+        !!state.dwell &&
         !!position &&
-        isNotMoving(state.still, race) &&
+        isNotMoving(state.dwell, race) &&
         hasLeftStart(turn, position)
       );
   }

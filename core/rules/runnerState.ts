@@ -4,7 +4,7 @@ import type {LiveRunner} from '../api/live';
 import type {PhoneState, RouteStatus} from '../api/participants';
 import type {Track} from '../route/progress';
 import type {RouteIndex} from '../route/routeIndex';
-import type {Stillness} from './notMoving';
+import type {Dwell} from './notMoving';
 import {OFF_ROUTE_START} from './offRoute';
 import type {OffRoute} from './offRoute';
 import type {Fix} from './pointCheck';
@@ -58,7 +58,7 @@ export type RunnerState = {
   /** When the route changed under the runner, until they are seen on the new one. */
   reroutedAt?: number;
   track?: Track;
-  still?: Stillness;
+  dwell?: Dwell;
   alerts?: Partial<Record<RuleAlertType, 'silent' | 'sounding'>>;
 };
 
@@ -109,5 +109,5 @@ export const withoutPositions = (state: RunnerState): RunnerState => ({
   ...state,
   position: undefined,
   track: undefined,
-  still: undefined,
+  dwell: undefined,
 });

@@ -118,7 +118,7 @@ export const applyEventClosed = (
       state.phone = 'stopped';
     }
     state.stale = undefined;
-    state.still = undefined;
+    state.dwell = undefined;
     state.offRoute = OFF_ROUTE_START;
   });
 

@@ -30,7 +30,7 @@ const copyState = (
   routeId: state.routeId,
   reroutedAt: state.reroutedAt,
   track: state.track,
-  still: state.still,
+  dwell: state.dwell,
   alerts: state.alerts,
 });
 

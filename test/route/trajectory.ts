@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {SECOND_MS} from '../../core/clock';
 import {metresBetween} from '../../core/geo';
 import type {LatLon} from '../../core/geo';
@@ -77,3 +78,12 @@ export class Trajectory {
     });
   }
 }
+
+/** Calls `assertion` with the `Trajectory` options of several seeds, at 10 m of noise. */
+export const assertWithNoise = (
+  assertion: (options: {seed: number; noiseM: number}) => void,
+): void =>
+  fc.assert(
+    fc.property(fc.nat(), seed => assertion({seed, noiseM: 10})),
+    {seed: 1, numRuns: 5, endOnFailure: true},
+  );

@@ -1,0 +1,95 @@
+import {shifted} from '../../core/geo';
+import {applyTime} from '../../core/rules/transitions';
+import {
+  indexCourse,
+  lappedCourse,
+  outAndBackCourse,
+} from '../../dev/simulation/courses';
+import {buildRace, replayFixes} from '../../dev/simulation/replay';
+import {Trajectory} from '../route/trajectory';
+import {getRaceStatus, listAudibleAlerts} from './outcomes';
+
+const ORIGIN = {lat: 46, lon: 7};
+
+const buildRoute = (...offsetsM) =>
+  indexCourse(
+    offsetsM.map(([northM, eastM]) => shifted(ORIGIN, northM, eastM)),
+  );
+const buildReplacedRace = index => buildRace(index, {route: {id: '2', index}});
+
+const straight = buildRoute([0, 0], [8000, 0]);
+const diverted = buildRoute(
+  [0, 0],
+  [1000, 0],
+  [1000, 300],
+  [3000, 300],
+  [3000, 0],
+  [8000, 0],
+);
+
+/** Replays `fixes`, replacing route `from` with route `to` after `replacedAtS`. */
+const replayWithReplacement = (from, to, replacedAtS, {fixes}) => {
+  const index = fixes.findIndex(({at}) => at > 1000 * replacedAtS);
+  const {state} = replayFixes(buildRace(from), fixes.slice(0, index));
+  return replayFixes(buildReplacedRace(to), fixes.slice(index), state);
+};
+
+describe('a runner on a section that was removed', () => {
+  const outcome = replayWithReplacement(
+    straight,
+    diverted,
+    600,
+    new Trajectory(straight).followRoute(0, 8000),
+  );
+
+  test('sounds no alert while reaching the new route', () => {
+    expect(listAudibleAlerts(outcome)).toEqual([]);
+  });
+
+  test('can still finish', () => {
+    expect(getRaceStatus(outcome)).toBe('finished');
+  });
+
+  test('sounds off_route if still off the new route after 15 minutes', () => {
+    const trajectory = new Trajectory(straight)
+      .followRoute(0, 1800)
+      .followRoute(1800, 2800, 1);
+    expect(
+      listAudibleAlerts(
+        replayWithReplacement(straight, diverted, 600, trajectory),
+      ),
+    ).toEqual(['off_route']);
+  });
+});
+
+test('a runner who misses the diversion after the replacement sounds off_route', () => {
+  const trajectory = new Trajectory(straight).followRoute(0, 4000);
+  expect(
+    listAudibleAlerts(
+      replayWithReplacement(straight, diverted, 200, trajectory),
+    ),
+  ).toEqual(['off_route']);
+});
+
+test('an off_route alert resolves at once if the new route includes the position', () => {
+  const {fixes} = new Trajectory(diverted).followRoute(0, 2000);
+  const {state} = replayFixes(buildRace(straight), fixes);
+  expect(
+    applyTime(state, buildReplacedRace(diverted), fixes.at(-1).at).effects,
+  ).toEqual([{kind: 'resolve', type: 'off_route'}]);
+});
+
+test.each([
+  ['lap', options => lappedCourse({...options, laps: 3})],
+  ['leg of an out-and-back', outAndBackCourse],
+])('a runner keeps the %s on a resampled route', (_, createCourse) => {
+  const original = indexCourse(createCourse({lengthM: 9000}));
+  const resampled = indexCourse(createCourse({lengthM: 9000, pointCount: 301}));
+  const {state} = replayWithReplacement(
+    original,
+    resampled,
+    1800,
+    new Trajectory(original).followRoute(0, 5500),
+  );
+  expect(state.position.progressM).toBeCloseTo(5500, -2);
+});
