@@ -9,12 +9,11 @@ import Callout from '../Callout';
 
 type DeliveryCalloutsProps = {session: Session};
 
-/** Whatever stands between this phone's points and the committee. */
+/** Warnings about service, storage, upload and queue failures. */
 const DeliveryCallouts = ({session}: DeliveryCalloutsProps): ReactElement => {
   const tracker = useTracker();
   const {serviceRefused, storageFailing, uploadFailing, dropped} =
     useTrackerState();
-  const tracking = isTracking(session);
   const retryButton = (
     <Button
       kind="secondary"
@@ -26,7 +25,7 @@ const DeliveryCallouts = ({session}: DeliveryCalloutsProps): ReactElement => {
 
   return (
     <>
-      {tracking && serviceRefused && (
+      {isTracking(session) && serviceRefused && (
         <Callout
           tone="danger"
           title="Tracking may stop in your pocket"
@@ -39,13 +38,6 @@ const DeliveryCallouts = ({session}: DeliveryCalloutsProps): ReactElement => {
           tone="danger"
           title="This phone cannot save"
           detail="Free some storage. If the app closes before then, tracking may stop, and what has not been sent is lost."
-        />
-      )}
-      {uploadFailing && tracking && (
-        <Callout
-          tone="info"
-          title="Your positions are kept"
-          detail="They are sent by themselves when the signal returns."
         />
       )}
       {uploadFailing && hasUnsentStop(session) && (

@@ -29,10 +29,10 @@ const sosStatuses = {
 const sosStatusOf = ({sos, refusal}: Session): SosStatus | null =>
   sos && sosStatuses[refusal && sos.state === 'unsent' ? 'refused' : sos.state];
 
-/** Stays in view under Tracking Home: STOP and SOS at opposite edges, and how the SOS stands. */
+/** The SOS status, and the STOP and SOS buttons at opposite edges. */
 const RaceControls = ({session, now}: RaceControlsProps): ReactElement => {
   const tracker = useTracker();
-  const [stopping, setStopping] = useState(false);
+  const [isStopDialogOpen, setStopDialogOpen] = useState(false);
   const [secondsLeft, setSecondsLeft] = useState<number | null>(null);
   const status = sosStatusOf(session);
 
@@ -57,7 +57,7 @@ const RaceControls = ({session, now}: RaceControlsProps): ReactElement => {
       )}
       <View style={styles.controls}>
         {isTracking(session) && (
-          <Tappable onPress={() => setStopping(true)} style={styles.stop}>
+          <Tappable onPress={() => setStopDialogOpen(true)} style={styles.stop}>
             <Icon name="stop" size={20} />
             <AppText
               variant="strong"
@@ -68,7 +68,7 @@ const RaceControls = ({session, now}: RaceControlsProps): ReactElement => {
           </Tappable>
         )}
         <AppText
-          variant={secondsLeft === null ? 'caption' : 'heading'}
+          variant={secondsLeft === null ? 'label' : 'heading'}
           maxFontSizeMultiplier={1.3}
           style={styles.hint}>
           {secondsLeft === null
@@ -77,10 +77,10 @@ const RaceControls = ({session, now}: RaceControlsProps): ReactElement => {
         </AppText>
         <SosButton onRaise={tracker.raiseSos} onCountdown={setSecondsLeft} />
       </View>
-      {stopping && (
+      {isStopDialogOpen && (
         <StopDialog
           midCourse={now >= session.entry.courseStartsAt && !isHome(session)}
-          onClose={() => setStopping(false)}
+          onClose={() => setStopDialogOpen(false)}
         />
       )}
     </>

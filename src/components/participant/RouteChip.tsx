@@ -9,6 +9,7 @@ import type {TrackerState} from '../../tasks/trackerState';
 import {space} from '../../theme';
 import AppText from '../AppText';
 import Chip from '../Chip';
+import Cluster from '../Cluster';
 
 type RouteChipProps = {session: Session; now: number};
 
@@ -19,7 +20,7 @@ const chips = {
   none: {label: 'No GPS', tone: 'danger', icon: 'ban'},
 } satisfies Record<string, ComponentProps<typeof Chip>>;
 
-const statusOf = (
+const getChipStatus = (
   state: TrackerState,
   {refusal}: Session,
   now: number,
@@ -38,7 +39,10 @@ const statusOf = (
     return ['off', `You are ${lengthText(routeDistanceM)} from the route.`];
   }
   if (state.uploadFailing) {
-    return [routeStatus, 'No signal: the committee cannot see you now.'];
+    return [
+      routeStatus,
+      'The committee cannot see you now. Your positions are sent when the signal returns.',
+    ];
   }
   return isAccurate(lastFix.accuracyM)
     ? [routeStatus, 'Sharing your position with the committee.']
@@ -49,19 +53,26 @@ const statusOf = (
 };
 
 const RouteChip = ({session, now}: RouteChipProps): ReactElement => {
-  const [status, reason] = statusOf(useTrackerState(), session, now);
+  const state = useTrackerState();
+  const [status, reason] = getChipStatus(state, session, now);
   return (
     <View style={styles.status}>
-      <View role="status" aria-live="polite">
+      <Cluster role="status" aria-live="polite" style={styles.chips}>
         <Chip large {...chips[status]} />
-      </View>
-      <AppText centred>{reason}</AppText>
+        {state.uploadFailing && (
+          <Chip large label="No signal" tone="warn" icon="signal" />
+        )}
+      </Cluster>
+      <AppText variant="strong" centred>
+        {reason}
+      </AppText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  status: {alignItems: 'center', gap: space.xs},
+  status: {gap: space.xs},
+  chips: {justifyContent: 'center'},
 });
 
 export default RouteChip;

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
 import {agoText, coordinatesText, eventTimeText} from '../../../core/format';
-import {useTrackerState} from '../../contexts/TrackerContext';
+import {useTracker, useTrackerState} from '../../contexts/TrackerContext';
 import type {Entry, Position, Session} from '../../tasks/session';
 import {sosPosition} from '../../tasks/sos';
 import {isTracking} from '../../tasks/trackerState';
 import AppText from '../AppText';
+import Button from '../Button';
 import Callout from '../Callout';
 import RaceControlButtons from './RaceControlButtons';
 
@@ -17,33 +18,74 @@ const smsText = (entry: Entry, position: Position | null): string =>
       : 'Position unknown.'
   }`;
 
-/** What to do while an SOS is unresolved. Its state is beside the button, always in view. */
+const EMERGENCY_ADVICE = 'If life is at risk, call the emergency services.';
+
+/** Instructions for the current SOS. RaceControls shows its state beside the SOS button. */
 const SosCallout = ({session, now}: SosCalloutProps): ReactElement | null => {
-  const position = sosPosition(useTrackerState());
+  const tracker = useTracker();
+  const state = useTrackerState();
+  const position = sosPosition(state);
   const {entry, sos, refusal} = session;
 
-  if (!sos || sos.state === 'resolved') {
+  if (!sos) {
     return null;
   }
-  if (sos.state === 'unsent') {
+  if (sos.state === 'resolved') {
+    return (
+      <Callout
+        tone="info"
+        title="Your SOS is closed"
+        detail="If you still need help, hold SOS again.">
+        <Button
+          kind="secondary"
+          label="Dismiss"
+          onPress={tracker.dismissResolvedSos}
+        />
+      </Callout>
+    );
+  }
+
+  const fallbackContacts = (
+    <>
+      <RaceControlButtons entry={entry} text={smsText(entry, position)} />
+      {position && (
+        <AppText variant="strong" selectable>
+          {coordinatesText(position)} ({agoText(now - position.at)})
+        </AppText>
+      )}
+    </>
+  );
+  if (refusal) {
     return (
       <Callout
         tone="danger"
         title={
-          refusal
+          sos.state === 'unsent'
             ? 'The app cannot send your SOS'
-            : 'Your SOS has not arrived yet'
+            : 'The app has lost touch with the committee'
         }
-        detail={`${refusal ? 'Phone for help.' : 'The app tries every 10 seconds.'} If life is at risk, call the emergency services.`}>
-        <RaceControlButtons entry={entry} text={smsText(entry, position)} />
-        {position && (
-          <AppText variant="strong" selectable>
-            {coordinatesText(position)} ({agoText(now - position.at)})
-          </AppText>
-        )}
+        detail={`Phone for help. ${EMERGENCY_ADVICE}`}>
+        {fallbackContacts}
       </Callout>
     );
   }
+  if (sos.state === 'unsent') {
+    const retryAdvice = state.serviceRefused
+      ? 'Keep this screen open: it tries every 10 seconds.'
+      : 'The app tries every 10 seconds.';
+    return (
+      <Callout
+        tone="danger"
+        title="Your SOS has not arrived yet"
+        detail={`${retryAdvice} ${EMERGENCY_ADVICE}`}>
+        {fallbackContacts}
+      </Callout>
+    );
+  }
+
+  const waitingAdvice = isTracking(session)
+    ? 'Stay where you are if that is safe.'
+    : 'They cannot see where you are now: start tracking if you can.';
   return (
     <Callout
       tone="info"
@@ -52,11 +94,7 @@ const SosCallout = ({session, now}: SosCalloutProps): ReactElement | null => {
           ? 'Waiting for someone to see your SOS'
           : 'Someone is dealing with your SOS'
       }
-      detail={`${
-        isTracking(session)
-          ? 'Stay where you are if that is safe.'
-          : 'They cannot see where you are now: start tracking if you can.'
-      } If life is at risk, call the emergency services too.`}>
+      detail={`${waitingAdvice} ${EMERGENCY_ADVICE}`}>
       {entry.raceControlPhone && <RaceControlButtons entry={entry} />}
     </Callout>
   );

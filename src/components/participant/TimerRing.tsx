@@ -14,23 +14,27 @@ const stopwatchText = (ms: number): string =>
   `${Math.floor(ms / HOUR_MS)}:${new Date(ms).toISOString().slice(14, 19)}`;
 
 const TimerRing = ({elapsedMs, bib}: TimerRingProps): ReactElement => {
-  const ms = Math.max(0, elapsedMs);
+  const durationMs = Math.max(0, elapsedMs);
+  // A two-digit hour at the `figure` size overlaps the smallest ring.
+  const hasLongText = durationMs >= 10 * HOUR_MS;
   return (
     <View
       accessible
       role="timer"
-      aria-label={`Elapsed time: ${spanText(ms)}`}
+      aria-label={`Elapsed time: ${spanText(durationMs)}`}
       style={styles.timer}>
       <Ring
         size={useDialSize()}
         stroke={10}
         color={colors.navy}
-        share={(ms % MINUTE_MS) / MINUTE_MS}>
+        share={(durationMs % MINUTE_MS) / MINUTE_MS}>
         <AppText variant="caption" maxFontSizeMultiplier={1.3}>
           Elapsed
         </AppText>
-        <AppText variant="figure" maxFontSizeMultiplier={1}>
-          {stopwatchText(ms)}
+        <AppText
+          variant={hasLongText ? 'greeting' : 'figure'}
+          maxFontSizeMultiplier={1}>
+          {stopwatchText(durationMs)}
         </AppText>
         <AppText
           variant="strong"

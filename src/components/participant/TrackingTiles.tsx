@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {eventTimeText, numberText} from '../../../core/format';
 import {isLowBattery} from '../../../core/rules/battery';
 import {useTrackerState} from '../../contexts/TrackerContext';
@@ -6,27 +7,32 @@ import type {Entry} from '../../tasks/session';
 import Cluster from '../Cluster';
 import StatTile from '../StatTile';
 
+/** Above this font scale, HH:mm:ss does not fit a third of a 360-point screen. */
+const MAX_THREE_TILE_FONT_SCALE = 1.2;
+
 type TrackingTilesProps = {entry: Entry};
 
 const TrackingTiles = ({entry}: TrackingTilesProps): ReactElement => {
   const {lastFix, queued, readiness} = useTrackerState();
   const battery = readiness?.battery ?? null;
+  const tilesPerRow =
+    useWindowDimensions().fontScale > MAX_THREE_TILE_FONT_SCALE ? 2 : 3;
   return (
     <Cluster>
       <StatTile
-        across={3}
+        across={tilesPerRow}
         icon="crosshairs"
         label="Last fix"
         value={lastFix ? eventTimeText(entry, lastFix.at, 'HH:mm:ss') : 'None'}
       />
       <StatTile
-        across={3}
+        across={tilesPerRow}
         icon="cloud-upload"
         label="Points queued"
         value={numberText(queued)}
       />
       <StatTile
-        across={3}
+        across={tilesPerRow}
         icon={isLowBattery(battery) ? 'battery-1' : 'battery-3'}
         label="Battery"
         value={battery === null ? 'Unknown' : `${battery}%`}

@@ -11,7 +11,7 @@ import {useTracker, useTrackerState} from '../../contexts/TrackerContext';
 const EventConfirmScreen = (): ReactElement | null => {
   const tracker = useTracker();
   const {session} = useTrackerState();
-  const disowning = useMutation({mutationFn: tracker.disownEntry});
+  const releaseCodeMutation = useMutation({mutationFn: tracker.disownEntry});
 
   if (!session) {
     return null;
@@ -23,22 +23,22 @@ const EventConfirmScreen = (): ReactElement | null => {
       layout="centred"
       footer={
         <>
-          <Failure error={disowning.error} />
+          <Failure error={releaseCodeMutation.error} />
           <Button
             kind="main"
             label="This is me"
-            disabled={disowning.isPending}
+            disabled={releaseCodeMutation.isPending}
             onPress={tracker.confirmEntry}
           />
           <Button
             kind="secondary"
             label="Not me"
-            busy={disowning.isPending}
-            onPress={disowning.mutate}
+            busy={releaseCodeMutation.isPending}
+            onPress={releaseCodeMutation.mutate}
           />
         </>
       }>
-      <AppText variant="greeting" centred>
+      <AppText variant="greeting" centred maxFontSizeMultiplier={1.2}>
         {session.entry.name}
       </AppText>
       <HeroCard figure={session.entry.bib} caption="Bib number" />
