@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useStore} from 'zustand';
 import Choices from '../Choices';
-import type {Motion} from './carrier';
+import type {Motion} from './runnerMotion';
 import ControlButton from './ControlButton';
 import type {Handset} from './handset';
 
@@ -10,7 +10,7 @@ type PhoneControlsProps = {handset: Handset; onFind?(): void};
 const MOTIONS: Record<Motion, string> = {
   run: 'Run',
   stand: 'Stand still',
-  stray: 'Leave the route',
+  leave_route: 'Leave the route',
 };
 
 const PhoneControls = ({handset, onFind}: PhoneControlsProps): ReactElement => {

@@ -6,16 +6,15 @@ import {RouteIndex} from '../../../core/route/routeIndex';
 import type {TokenStore} from '../../../src/platform/trackerPorts';
 import type {DemoSummary} from '../../demo/summary';
 import {indexCourse, lappedCourse} from '../../simulation/courses';
-import {besideRoute} from '../../simulation/runner';
 import type {StandInPhone} from '../../standIns/standInPhone';
 import {api} from '../devData';
-import {carryOn, RUNNING_MS} from './carrier';
+import {advancePosition, RUNNING_SPEED_MS, toLatLon} from './runnerMotion';
 import type {HandsetState} from './handsetState';
 
-const parkLoop = (): RouteIndex =>
+const createFallbackRoute = (): RouteIndex =>
   indexCourse(lappedCourse({lengthM: 50_000, laps: 10}));
 
-/** Gives a fix each second while the app watches, along the route of whichever event it joined. */
+/** Emits a fix each second while the app has a location watch, along the joined event's route. */
 export const startGps = (
   phone: StandInPhone,
   handset: StoreApi<HandsetState>,
@@ -23,50 +22,50 @@ export const startGps = (
   demo: DemoSummary,
 ): void => {
   let route: RouteIndex | null = null;
-  let movedAt = Date.now();
+  let lastTickAt = Date.now();
 
-  const findRoute = async (): Promise<RouteIndex> => {
-    const asRunner = {
+  const loadRoute = async (): Promise<RouteIndex> => {
+    const requestConfig = {
       headers: {authorization: `Bearer ${await tokens.get('participant')}`},
     };
-    const {participant, event} = (await api.get<Me>('/me', asRunner)).data;
+    const {participant, event} = (await api.get<Me>('/me', requestConfig)).data;
     if (handset.getState().entry?.participantId !== participant.id) {
       handset.setState({
         entry: {participantId: participant.id, eventId: event.id},
-        carrier: {
-          atM:
+        routePosition: {
+          progressM:
             participant.progressM ??
             (event.id === demo.eventId ? demo.midFieldM : 0),
-          asideM: 0,
+          offsetM: 0,
         },
       });
     }
     const course = event.courses.find(({id}) => id === participant.courseId);
     return course?.route
       ? new RouteIndex(
-          (await api.get<Route>('/me/route', asRunner)).data.points,
+          (await api.get<Route>('/me/route', requestConfig)).data.points,
         )
-      : parkLoop();
+      : createFallbackRoute();
   };
 
-  const giveFix = async (): Promise<void> => {
-    const seconds = (Date.now() - movedAt) / SECOND_MS;
-    movedAt = Date.now();
+  const emitFix = async (): Promise<void> => {
+    const elapsedS = (Date.now() - lastTickAt) / SECOND_MS;
+    lastTickAt = Date.now();
     if (phone.state.getState().watchIntervalMs === null) {
       route = null;
       return;
     }
-    route ??= await findRoute().catch(() => null);
-    const {carrier, motion} = handset.getState();
-    if (route && carrier) {
-      const moved = carryOn(carrier, motion, seconds);
-      handset.setState({carrier: moved});
+    route ??= await loadRoute().catch(() => null);
+    const {routePosition, motion} = handset.getState();
+    if (route && routePosition) {
+      const nextPosition = advancePosition(routePosition, motion, elapsedS);
+      handset.setState({routePosition: nextPosition});
       phone.fix({
-        ...besideRoute(route, moved.atM, moved.asideM),
-        speedMs: motion === 'stand' ? 0 : RUNNING_MS,
+        ...toLatLon(route, nextPosition),
+        speedMs: motion === 'stand' ? 0 : RUNNING_SPEED_MS,
       });
     }
   };
 
-  setInterval(giveFix, SECOND_MS);
+  setInterval(emitFix, SECOND_MS);
 };

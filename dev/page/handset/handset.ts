@@ -73,8 +73,8 @@ export const createHandset = async (
   };
 
   const save = (): void => {
-    const {motion, carrier, entry} = state.getState();
-    const runner = {motion, carrier, entry};
+    const {motion, routePosition, entry} = state.getState();
+    const runner = {motion, routePosition, entry};
     localStorage.setItem(
       name,
       JSON.stringify({deviceId, runner, phone: phone.state.getState()}),

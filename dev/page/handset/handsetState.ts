@@ -1,5 +1,5 @@
 import type {PhoneState} from '../../standIns/phoneState';
-import type {Carrier, Motion} from './carrier';
+import type {RoutePosition, Motion} from './runnerMotion';
 
 export type Question = PhoneState['prompts'][number];
 
@@ -15,7 +15,7 @@ export type HandsetState = {
   prompt: {question: Question; answer(granted: boolean): void} | null;
   motion: Motion;
   /** Null until the phone has joined an event that has a route. */
-  carrier: Carrier | null;
+  routePosition: RoutePosition | null;
   entry: {participantId: string; eventId: string} | null;
 };
 
@@ -24,6 +24,6 @@ export const newHandsetState: HandsetState = {
   overlay: null,
   prompt: null,
   motion: 'run',
-  carrier: null,
+  routePosition: null,
   entry: null,
 };
