@@ -72,6 +72,7 @@ const css = `
   .join { text-align: center; }
   img { display: block; width: 36mm; height: 36mm; }
   .code { font-size: 16pt; }
+.how { grid-column: 1 / -1; }
   .event, .how { font-size: 8.5pt; color: ${brand.secondary}; }
 @media screen and (max-width: 190mm) {
   header, main { width: 93mm; max-width: 100%; }

@@ -8,7 +8,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, radii, space} from '../theme';
+import {colors, MIN_TARGET, radii, space} from '../theme';
 import AppText from './AppText';
 import Cluster from './Cluster';
 
@@ -33,7 +33,8 @@ const Dialog = ({
   // The two heights are rounded separately, so they can differ by 1 without overflow.
   const isScrollable = contentHeight > viewportHeight + 1;
   const safeAreaMargins = {
-    marginTop: insets.top + space.l,
+    // Keeps the first line of the SOS banner visible above a tall dialog.
+    marginTop: insets.top + MIN_TARGET,
     marginBottom: insets.bottom + space.l,
   };
 

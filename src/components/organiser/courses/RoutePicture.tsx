@@ -25,14 +25,17 @@ const renderArrow = (
   {x, y, angleDeg}: DirectionArrow,
   index: number,
 ): ReactElement => (
-  <Path
-    key={index}
-    d="M7 0L-5 6L-2 0L-5 -6Z"
-    transform={`translate(${x} ${y}) rotate(${angleDeg})`}
-    fill={colors.navy}
-    stroke={colors.row}
-    strokeLinejoin="round"
-  />
+  <G key={index} transform={`translate(${x} ${y}) rotate(${angleDeg})`}>
+    <Circle r={8} fill={colors.navy} stroke={colors.row} />
+    <Path
+      d="M-4 0H4M0.5 -3.5L4 0L0.5 3.5"
+      fill="none"
+      stroke={colors.white}
+      strokeWidth={1.8}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
+  </G>
 );
 
 const RoutePicture = ({

@@ -7,6 +7,7 @@ import {colors, radii, space} from '../../../theme';
 import AppText from '../../AppText';
 import Button from '../../Button';
 import Cluster from '../../Cluster';
+import EventStatusChip from '../EventStatusChip';
 import {formatTimeZone} from '../timeZones';
 import WatchButton from './WatchButton';
 
@@ -38,9 +39,12 @@ const EventHeader = ({event}: EventHeaderProps): ReactElement => {
         <AppText variant="strong" color={colors.aqua}>
           {formatTimeRange(event)}
         </AppText>
-        <AppText variant="caption" color={colors.aqua}>
-          {formatTimeZone(event.timeZone)}
-        </AppText>
+        <Cluster style={styles.statusRow}>
+          <EventStatusChip status={event.status} />
+          <AppText variant="caption" color={colors.aqua}>
+            {formatTimeZone(event.timeZone)}
+          </AppText>
+        </Cluster>
       </View>
       <Cluster style={styles.buttons}>
         {event.role === 'organiser' && (
@@ -67,6 +71,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.hero,
   },
   text: {flexGrow: 1, flexShrink: 1, flexBasis: 280, gap: 2},
+  statusRow: {alignItems: 'center', marginTop: space.xs},
   buttons: {flexShrink: 1},
 });
 

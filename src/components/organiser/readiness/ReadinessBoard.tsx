@@ -5,7 +5,6 @@ import type {ReadinessRow} from '../../../../core/api/readiness';
 import {eventTimeText, numberText} from '../../../../core/format';
 import type {RosterEntry} from '../../../live/roster';
 import {useRoster} from '../../../live/useRoster';
-import {joinFacts} from '../../../live/words';
 import BibRow from '../../BibRow';
 import Chip from '../../Chip';
 import ChoiceChips from '../../ChoiceChips';
