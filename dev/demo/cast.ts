@@ -7,7 +7,7 @@ export type Part = {
   /** Their time as a multiple of the winner's. By default, drawn from the field's spread. */
   slowness?: number;
   ending?: Ending['kind'];
-  /** When an ending short of the finish comes. */
+  /** The time of an `ending` before the finish. If omitted, it occurs in the dead zone. */
   endsAtMin?: number;
   straysAtMin?: number;
   sosAtMin?: number;
@@ -44,6 +44,7 @@ const notable: Part[] = [
   {slowness: 2.1, ending: 'collapses', endsAtMin: 24, sosAtMin: 25},
   {slowness: 2.2, ending: 'collapses', endsAtMin: -13},
   {slowness: 2.4, ending: 'phone_dies', endsAtMin: -9, batteryNow: 1},
+  {slowness: 1.05, ending: 'phone_dies'},
   {slowness: 2.3, ending: 'stops', endsAtMin: -20},
   {ending: 'withdraws', endsAtMin: -8},
   ...several(2, i => ({

@@ -14,7 +14,7 @@ import {
   retireDemoEvents,
 } from './organise';
 import type {DemoEvent} from './organise';
-import {scriptFor, USUAL_SLOWNESS} from './script';
+import {buildDemoScript, USUAL_SLOWNESS} from './script';
 import {SimulatedPhone} from './simulatedPhone';
 import type {DemoSummary} from './summary';
 
@@ -43,7 +43,9 @@ const joinPhones = (
       if (part.staysHome === 'not_joined') {
         return [];
       }
-      const steps = part.staysHome ? [] : scriptFor(part, i, route, timetable);
+      const steps = part.staysHome
+        ? []
+        : buildDemoScript(part, i, route, timetable);
       return SimulatedPhone.join(serverUrl, entrants[i], part, steps);
     }),
   );
@@ -65,7 +67,7 @@ export const startDemoRace = async (
   const event = await organiseDemoEvent(director, course, Date.now());
   const phones = await joinPhones(serverUrl, event);
   const play = (): Promise<void>[] =>
-    phones.map(phone => phone.playUntil(clock.now()));
+    phones.map(phone => phone.sendDueSteps(clock.now()));
 
   await Promise.all(play());
   while (clock.lagMs > 0) {

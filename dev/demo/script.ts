@@ -3,7 +3,7 @@ import type {RouteIndex} from '../../core/route/routeIndex';
 import {seededRandom} from '../simulation/random';
 import {simulateRun} from '../simulation/runner';
 import {phoneScript} from '../simulation/stories';
-import type {PhoneStep, Story} from '../simulation/stories';
+import type {Ending, PhoneStep, Story} from '../simulation/stories';
 import type {Part} from './cast';
 import {SLOWEST} from './timetable';
 import type {Timetable} from './timetable';
@@ -12,55 +12,75 @@ export type DemoStep = PhoneStep | {at: number; kind: 'sos'};
 
 /** The middle of the field takes this many times as long as the winner. */
 export const USUAL_SLOWNESS = 1.7;
-const DEAD_ZONE_FROM = 0.83;
-/** How long the middle of the field is without signal. */
-const DEAD_ZONE_MS = 9 * MINUTE_MS;
+const DEAD_ZONE_START_FRACTION = 0.8;
 const BATTERY_PER_HOUR = 6;
 
-/** Everything that one runner's phone sends, from START on. */
-export const scriptFor = (
+const isUltra = ({winningMs}: Timetable): boolean => winningMs > 6 * HOUR_MS;
+
+const getDeadZone = (
+  route: RouteIndex,
+  timetable: Timetable,
+): {fromM: number; toM: number} => {
+  // An ultra's field is sparse, so only a longer dead zone contains a group.
+  const crossingMs = (isUltra(timetable) ? 25 : 9) * MINUTE_MS;
+  const fraction = crossingMs / (USUAL_SLOWNESS * timetable.winningMs);
+  return {
+    fromM: route.lengthM * DEAD_ZONE_START_FRACTION,
+    toM: route.lengthM * Math.min(0.97, DEAD_ZONE_START_FRACTION + fraction),
+  };
+};
+
+/** Returns every request of one runner's phone, from START on. */
+export const buildDemoScript = (
   part: Part,
   seed: number,
   route: RouteIndex,
-  {now, startsAt, endsAt, winningMs}: Timetable,
+  timetable: Timetable,
 ): DemoStep[] => {
-  const {ending = 'finishes', endsAtMin = 0, straysAtMin, sosAtMin} = part;
-  const traits = seededRandom(-seed);
-  const drawn = 1 + (USUAL_SLOWNESS - 1) * Math.exp(traits.normal(0.6));
-  const slowness =
-    part.slowness ?? (drawn < SLOWEST ? drawn : traits.between(1.1, SLOWEST));
-  const run = {
-    speedMs: (route.lengthM * SECOND_MS) / (slowness * winningMs),
-    startAt: startsAt + Math.round(traits.between(0, MINUTE_MS)),
-    // Keeps the scripts of a two-day race small.
-    intervalS: winningMs > 6 * HOUR_MS ? 60 : 15,
+  const {now, startsAt, endsAt, winningMs} = timetable;
+  const {ending = 'finishes', endsAtMin, straysAtMin, sosAtMin} = part;
+  const random = seededRandom(-seed);
+  const sampledRatio = 1 + (USUAL_SLOWNESS - 1) * Math.exp(random.normal(0.6));
+  const timeRatio =
+    part.slowness ??
+    (sampledRatio < SLOWEST ? sampledRatio : random.between(1.1, SLOWEST));
+  const plan = {
+    speedMs: (route.lengthM * SECOND_MS) / (timeRatio * winningMs),
+    startAt: startsAt + Math.round(random.between(0, MINUTE_MS)),
+    // Bounds the point count of a two-day race.
+    intervalS: isUltra(timetable) ? 60 : 15,
   };
+  const deadZone = getDeadZone(route, timetable);
 
-  // The same seed gives the same run, so a rehearsal tells where they will be.
-  const metresAt = (minutes: number): number =>
-    simulateRun(route, run, seededRandom(seed)).findLast(
-      fix => fix.at <= now + minutes * MINUTE_MS,
+  // `phoneScript` simulates the same run from the same seed.
+  const getProgressM = (minutesFromNow: number): number =>
+    simulateRun(route, plan, seededRandom(seed)).findLast(
+      fix => fix.at <= now + minutesFromNow * MINUTE_MS,
     )?.trueM ?? 0;
 
-  const deadShare = DEAD_ZONE_MS / (USUAL_SLOWNESS * winningMs);
+  const getEnding = (): Ending => {
+    if (ending === 'finishes' || ending === 'drives_home') {
+      return {kind: ending};
+    }
+    const atM =
+      endsAtMin === undefined
+        ? (deadZone.fromM + deadZone.toM) / 2
+        : getProgressM(endsAtMin);
+    return {kind: ending, atM};
+  };
+
   const story: Story = {
-    ...run,
+    ...plan,
     until: endsAt,
     battery:
-      (part.batteryNow ?? traits.between(45, 84)) +
+      (part.batteryNow ?? random.between(45, 84)) +
       (BATTERY_PER_HOUR * (now - startsAt)) / HOUR_MS,
-    ending:
-      ending === 'finishes' || ending === 'drives_home'
-        ? {kind: ending}
-        : {kind: ending, atM: metresAt(endsAtMin)},
+    ending: getEnding(),
     stray:
       straysAtMin === undefined
         ? undefined
-        : {atM: metresAt(straysAtMin), byM: 350, forS: 900},
-    deadZone: {
-      fromM: route.lengthM * DEAD_ZONE_FROM,
-      toM: route.lengthM * Math.min(0.97, DEAD_ZONE_FROM + deadShare),
-    },
+        : {atM: getProgressM(straysAtMin), byM: 350, forS: 900},
+    deadZone,
   };
 
   const steps: DemoStep[] = phoneScript(route, story, seededRandom(seed));

@@ -9,9 +9,9 @@ import type {Part} from './cast';
 import {demoClient} from './client';
 import type {DemoStep} from './script';
 
-/** Of older points only one in a few is sent, so that hours of racing load in seconds. */
+/** Older points are downsampled for a fast start-up, except at rest: the not-moving rule needs those. */
 const FULL_TRAIL_MS = 5 * MINUTE_MS;
-const THINNED_BY = 5;
+const DOWNSAMPLING_FACTOR = 5;
 
 /** Plays a script against the HTTP API. */
 export class SimulatedPhone {
@@ -47,15 +47,16 @@ export class SimulatedPhone {
     return new SimulatedPhone(api, steps);
   }
 
-  async playUntil(now: number): Promise<void> {
+  async sendDueSteps(now: number): Promise<void> {
     while (this.steps.length > 0 && this.steps[0].at <= now) {
       const step = this.steps.shift()!;
       if (step.kind === 'upload') {
         const isLast = this.steps[0]?.kind !== 'upload';
-        const keepsAll = isLast || now - step.at < FULL_TRAIL_MS;
+        const isRecent = isLast || now - step.at < FULL_TRAIL_MS;
         this.queue.push(
           ...step.body.items.filter(
-            ({seq}) => keepsAll || seq % THINNED_BY === 1,
+            ({seq, speedMs}) =>
+              isRecent || speedMs === 0 || seq % DOWNSAMPLING_FACTOR === 1,
           ),
         );
       } else {
