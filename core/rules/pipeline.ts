@@ -1,4 +1,6 @@
-import {getCoverage} from '../route/progress';
+import {MINUTE_MS} from '../clock';
+import {START_LINE_M} from '../route/firstCandidates';
+import {advanceProgress, getCoverage} from '../route/progress';
 import type {Progress} from '../route/progress';
 import {findPassages} from './checkpoints';
 import type {Outcome} from './effects';
@@ -119,8 +121,28 @@ const trackDwell = ({state, race, now}: Turn, fix: Fix): void => {
   state.dwell = now < race.startsAt ? undefined : updateDwell(state.dwell, fix);
 };
 
+/**
+ * Resets the progress of a runner who was standing at the start line at `startsAt`. A warm-up
+ * that was recorded offline arrives after `startsAt`, and would otherwise count as a lap.
+ */
+const discardWarmUp = ({state, race}: Turn, fix: Fix): void => {
+  const {track, dwell} = state;
+  const isFirstRaceFix =
+    track && track.at < race.startsAt && race.startsAt <= fix.at;
+  const wasStanding = dwell && dwell.durationMs >= MINUTE_MS;
+  if (!race.route || !isFirstRaceFix || !wasStanding) {
+    return;
+  }
+  const progress = advanceProgress(race.route.index, null, track);
+  if (progress.progressM <= START_LINE_M) {
+    state.track = progress.track;
+    state.standing = {...state.standing, finishedAt: undefined};
+  }
+};
+
 /** The steps that each new point goes through. */
 const processFix = (turn: Turn, fix: Fix): Position => {
+  discardWarmUp(turn, fix);
   const progress = matchFix(turn, fix);
   const position = toPosition(fix, progress);
   noteContact(turn, fix);

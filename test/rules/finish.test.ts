@@ -1,6 +1,8 @@
 import {SECOND_MS} from '../../core/clock';
 import {shifted} from '../../core/geo';
-import {applyStop, applyTime} from '../../core/rules/transitions';
+import {applyUpload} from '../../core/rules/pipeline';
+import {NEW_RUNNER} from '../../core/rules/runnerState';
+import {applyStart, applyStop, applyTime} from '../../core/rules/transitions';
 import {
   figureOfEightCourse,
   indexCourse,
@@ -8,7 +10,7 @@ import {
   outAndBackCourse,
   wanderingCourse,
 } from '../../dev/simulation/courses';
-import {buildRace, replayFixes} from '../../dev/simulation/replay';
+import {buildRace, replayFixes, toFix} from '../../dev/simulation/replay';
 import {besideRoute} from '../../dev/simulation/runner';
 import {Trajectory, assertWithNoise} from '../route/trajectory';
 import {filterEffects, getRaceStatus, listAudibleAlerts} from './outcomes';
@@ -198,5 +200,30 @@ describe('a finisher who drives home', () => {
     expect(
       applyTime(outcome.state, buildRace(pointToPoint), now).effects,
     ).toMatchObject([{kind: 'raise', type: 'stale', silent: true}]);
+  });
+});
+
+describe.each([
+  ['live', fix => fix.at],
+  ['after the start', (_, endAt) => endAt],
+])('a warm-up lap uploaded %s', (_, getReceivedAt) => {
+  test.each([
+    ['a loop', loop, 6000],
+    ['three laps', threeLaps, 2000],
+  ])('does not count towards the finish of %s', (_name, route, lapM) => {
+    const trajectory = new Trajectory(route)
+      .followRoute(0, lapM)
+      .holdPosition(120);
+    const race = buildRace(route, {startsAt: trajectory.fixes.at(-1).at + 1});
+    const {fixes} = trajectory.followRoute(0, 4200);
+    let outcome = applyStart(NEW_RUNNER, race, 0);
+    fixes.map(toFix).forEach(fix => {
+      const receivedAt = getReceivedAt(fix, fixes.at(-1).at);
+      outcome = applyUpload(outcome.state, race, receivedAt, {
+        fixes: [fix],
+        latest: null,
+      });
+    });
+    expect(getRaceStatus(outcome)).toBe('on_course');
   });
 });
