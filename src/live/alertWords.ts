@@ -3,11 +3,15 @@ import type {RaceEvent} from '../../core/api/events';
 import {
   agoText,
   coordinatesText,
+  countText,
   eventTimeText,
   lengthText,
+  numberText,
   routeKmText,
 } from '../../core/format';
 import {metresBetween} from '../../core/geo';
+import {unansweredSilences} from './alertBoard';
+import type {AlertBoard} from './alertBoard';
 import type {Runner} from './field';
 import {courseText, joinFacts} from './words';
 
@@ -49,6 +53,22 @@ export const describeMovement = (
   const isNewer = positionAt === null || fix.at > Date.parse(positionAt);
   return isNewer && distanceM >= MIN_MOVEMENT_M
     ? `Has since moved ${lengthText(distanceM)}`
+    : null;
+};
+
+/** Shown on the Urgent tab, so that it cannot read as all clear during a network outage. */
+export const summariseStaleAlerts = (board: AlertBoard): string | null => {
+  const openCount = unansweredSilences(board).length;
+  if (openCount > 0) {
+    return `${countText(openCount, 'silent runner')} to check`;
+  }
+  const {staleGroups} = board;
+  const groupedCount = staleGroups.reduce(
+    (sum, {runners}) => sum + runners.length,
+    0,
+  );
+  return groupedCount > 0
+    ? `${numberText(groupedCount)} silent in ${countText(staleGroups.length, 'stretch', 'stretches')}`
     : null;
 };
 

@@ -21,19 +21,30 @@ const LISTS: Record<CheckpointStanding, CheckpointList[]> = {
   not_coming: [],
 };
 
-/** When each participant passed, by their id. */
-export type PassageTimes = ReadonlyMap<string, number>;
+/** Indexed by `Runner.index`, which is much faster to scan than a map keyed by id. */
+export type PassageTimes = readonly (number | undefined)[];
 
-export const passageTimes = ({items}: List<Passage>): PassageTimes =>
-  new Map(items.map(item => [item.participantId, Date.parse(item.passedAt)]));
+export const buildPassageTimes = (
+  {items}: List<Passage>,
+  runnersById: ReadonlyMap<string, Runner>,
+): PassageTimes => {
+  const times = new Array<number>(runnersById.size);
+  for (const {participantId, passedAt} of items) {
+    const runner = runnersById.get(participantId);
+    if (runner) {
+      times[runner.index] = Date.parse(passedAt);
+    }
+  }
+  return times;
+};
 
-export const checkpointLists = (
+export const buildCheckpointLists = (
   {courseId, distanceM, cutoffAt}: Checkpoint,
   runners: readonly Runner[],
   times: PassageTimes,
   now: number,
 ): Record<CheckpointList, Runner[]> => {
-  const gate = {
+  const checkpoint = {
     distanceM,
     cutoffAt: cutoffAt === null ? null : Date.parse(cutoffAt),
   };
@@ -44,9 +55,9 @@ export const checkpointLists = (
   };
   for (const runner of runners) {
     if (runner.courseId === courseId) {
-      const passedAt = times.get(runner.id) ?? null;
+      const passedAt = times[runner.index] ?? null;
       for (const list of LISTS[
-        checkpointStanding(gate, runner, passedAt, now)
+        checkpointStanding(checkpoint, runner, passedAt, now)
       ]) {
         lists[list].push(runner);
       }

@@ -6,12 +6,20 @@ import {markerOf} from '../../core/rules/marker';
 import {staleAt} from '../../core/rules/staleness';
 import type {Roster, RosterEntry} from './roster';
 
+type Fix = NonNullable<LiveRunner['fix']>;
+
+/** Mutated by each update, and so is its `fix`: neither is usable as a memo dependency. */
 export type Runner = RosterEntry &
   LiveRunner & {
+    /** Counts from 0 in order of creation and never changes, for per-runner arrays. */
+    index: number;
     marker: Marker;
-    /** When the server last spoke of them, by its clock. */
+    /** Server time of the last live row. */
     updatedAt: number;
   };
+
+/** `fix` is null or `fixBuffer`. */
+type StoredRunner = Runner & {fixBuffer: Fix};
 
 /** Such a runner's marker is `idle`, so that a finisher who drives away is not drawn as off route. */
 const isAccountedFor = ({raceStatus}: Runner): boolean =>
@@ -19,46 +27,78 @@ const isAccountedFor = ({raceStatus}: Runner): boolean =>
   raceStatus === 'withdrawn' ||
   raceStatus === 'did_not_start';
 
-const blankRunner = (id: string): Runner => ({
-  id,
-  bib: '',
-  name: '',
-  courseId: '',
-  bibKey: '',
-  nameKey: '',
+const createRunner = (entry: RosterEntry, index: number): StoredRunner => ({
+  id: entry.id,
+  bib: entry.bib,
+  name: entry.name,
+  courseId: entry.courseId,
+  bibKey: entry.bibKey,
+  nameKey: entry.nameKey,
+  index,
   state: 'registered',
   raceStatus: 'not_started',
   routeStatus: 'unknown',
   stale: false,
   notMoving: false,
   fix: null,
+  fixBuffer: {lat: NaN, lon: NaN, at: NaN, progressM: null, battery: null},
   marker: 'idle',
-  updatedAt: 0,
+  updatedAt: -Infinity,
 });
 
+const updateRunner = (
+  runner: StoredRunner,
+  live: LiveRunner,
+  updatedAt: number,
+): void => {
+  runner.state = live.state;
+  runner.raceStatus = live.raceStatus;
+  runner.routeStatus = live.routeStatus;
+  runner.stale = live.stale;
+  runner.notMoving = live.notMoving;
+  runner.fix = live.fix && Object.assign(runner.fixBuffer, live.fix);
+  runner.updatedAt = updatedAt;
+};
+
 /**
- * Joins the roster to the live rows. Runners are changed in place: copying
- * 60,000 of them every second would stall the screen.
+ * Joins the roster to the live rows. Runners and their fixes are allocated once, in bib
+ * order, and then mutated. Each redraw scans up to 60,000 of them several times, and
+ * objects scattered over the heap make those scans miss the CPU cache.
  */
 export class Field {
-  readonly byId = new Map<string, Runner>();
-  private inBibOrder: Runner[] | null = null;
+  /** Replaced by each roster. */
+  byId = new Map<string, StoredRunner>();
+  private inBibOrder: StoredRunner[] | null = null;
+  private nextIndex = 0;
+  /** The newest row of each participant who is not in the roster yet. */
+  private readonly pendingRows = new Map<
+    string,
+    {live: LiveRunner; updatedAt: number}
+  >();
 
-  /** Returns the ids of those who have been removed since the last one. */
-  takeRoster(roster: Roster): Set<string> {
-    const removed = new Set(this.inBibOrder?.map(({id}) => id));
+  /** Returns the ids that the previous roster had and `roster` lacks. */
+  applyRoster(roster: Roster): Set<string> {
+    const previousRunners = this.inBibOrder ?? [];
     this.inBibOrder = roster.map(entry => {
-      removed.delete(entry.id);
-      return Object.assign(this.runner(entry.id), entry);
+      const runner = this.byId.get(entry.id);
+      return runner
+        ? Object.assign(runner, entry)
+        : createRunner(entry, this.nextIndex++);
     });
-    removed.forEach(id => this.byId.delete(id));
-    return removed;
+    this.byId = new Map(this.inBibOrder.map(runner => [runner.id, runner]));
+
+    const pendingRows = [...this.pendingRows.values()];
+    this.pendingRows.clear();
+    pendingRows.forEach(({live, updatedAt}) => this.applyRow(live, updatedAt));
+
+    return new Set(
+      previousRunners.map(({id}) => id).filter(id => !this.byId.has(id)),
+    );
   }
 
-  takeRows({origin, rows}: LiveRows): void {
+  applyRows({origin, rows}: LiveRows): void {
     for (const row of rows) {
-      const live = unpackRunner(row, origin);
-      Object.assign(this.runner(live.id), live).updatedAt = origin.now;
+      this.applyRow(unpackRunner(row, origin), origin.now);
     }
   }
 
@@ -87,12 +127,12 @@ export class Field {
     );
   }
 
-  private runner(id: string): Runner {
-    let runner = this.byId.get(id);
-    if (!runner) {
-      runner = blankRunner(id);
-      this.byId.set(id, runner);
+  private applyRow(live: LiveRunner, updatedAt: number): void {
+    const runner = this.byId.get(live.id);
+    if (runner) {
+      updateRunner(runner, live, updatedAt);
+    } else {
+      this.pendingRows.set(live.id, {live, updatedAt});
     }
-    return runner;
   }
 }

@@ -4,6 +4,7 @@ import {isLowBattery} from '../../core/rules/battery';
 import {isStillOut} from '../../core/rules/raceStatus';
 import {hasStoppedMidCourse} from '../../core/rules/rollCall';
 import type {Runner} from './field';
+import {isStaleOffRoute} from './map/thinCrowd';
 import {markerWords, raceStatusWords} from './words';
 
 export type FieldFilter = {label: string; includes(runner: Runner): boolean};
@@ -28,12 +29,15 @@ export const stoppedMidCourse: FieldFilter = {
   includes: hasStoppedMidCourse,
 };
 
+/** A runner who went stale while off route matches both filters. */
 export const withMarker = Object.fromEntries(
-  marker.options.map(wanted => [
-    wanted,
+  marker.options.map(state => [
+    state,
     {
-      label: markerWords[wanted],
-      includes: (runner: Runner) => runner.marker === wanted,
+      label: markerWords[state],
+      includes: (runner: Runner) =>
+        runner.marker === state ||
+        (state === 'off_route' && isStaleOffRoute(runner)),
     },
   ]),
 ) as Record<Marker, FieldFilter>;
@@ -66,7 +70,8 @@ export const onCourse = <Item extends {courseId: string}>(
 ): readonly Item[] =>
   courseId === null ? items : items.filter(item => item.courseId === courseId);
 
-export const markerCounts = (
+/** The match count of each `withMarker` filter, in one pass. */
+export const countMarkers = (
   runners: readonly Runner[],
 ): Record<Marker, number> => {
   const counts = {
@@ -79,6 +84,9 @@ export const markerCounts = (
   };
   for (const runner of runners) {
     counts[runner.marker] += 1;
+    if (isStaleOffRoute(runner)) {
+      counts.off_route += 1;
+    }
   }
   return counts;
 };

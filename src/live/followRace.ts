@@ -24,7 +24,7 @@ type RaceNeeds = Pick<AppPorts, 'clock' | 'alarm'> & {
 };
 
 export type FollowedRace = {
-  takeRoster(roster: Roster): void;
+  applyRoster(roster: Roster): void;
   /** For a phone or a tab that comes back to the front. */
   wake(): void;
   stop(): void;
@@ -67,28 +67,27 @@ export const followRace = ({
     };
   };
 
-  const publish = (): void => {
+  const publishState = (): void => {
     if (heardAt === null || stopped) {
       return;
     }
-    const before = useFieldStore.getState();
+    const previousState = useFieldStore.getState();
     const now = serverNow();
     const {board, alarms} = reviewAlerts(now);
-    const fresh = alarms === before.alarms ? [] : alarms;
+    const newAlarms = alarms === previousState.alarms ? [] : alarms;
     if (
-      fresh.some(({alert}) => alert.type === 'sos') ||
+      newAlarms.some(({alert}) => alert.type === 'sos') ||
       (unansweredSos(board).length > 0 &&
         hasPassed(SOS_REPEAT_MS, sosSoundedAt))
     ) {
       sosSoundedAt = now;
       alarm.sound('sos');
-    } else if (fresh.length > 0) {
+    } else if (newAlarms.length > 0) {
       alarm.sound('alert');
     }
-    const feedLost = before.status === 'lost';
+    const feedLost = previousState.status === 'lost';
     const runners = field.getRunners(now, book.newestFirst(), feedLost);
-    // Until the first roster, `field.byId` holds runners without a bib or name.
-    const runnersById = runners ? field.byId : before.runnersById;
+    const runnersById = field.byId;
     useFieldStore.setState({now, heardAt, runners, runnersById, board, alarms});
   };
 
@@ -96,11 +95,11 @@ export const followRace = ({
     switch (name) {
       case 'snapshot':
         serverAheadMs = data.origin.now - clock.now();
-        field.takeRows(data);
+        field.applyRows(data);
         book.takeSnapshot(data.alerts);
         return;
       case 'markers':
-        return field.takeRows(data);
+        return field.applyRows(data);
       case 'alert':
         return book.take(data);
       case 'changed':
@@ -110,7 +109,7 @@ export const followRace = ({
     }
   };
 
-  const cannotWait = ({name, data}: LiveEvent): boolean =>
+  const requiresImmediatePublish = ({name, data}: LiveEvent): boolean =>
     name === 'snapshot' || (name === 'alert' && data.type === 'sos');
 
   const onEvents = (events: LiveEvent[]): void => {
@@ -122,9 +121,12 @@ export const followRace = ({
     }
     events.forEach(take);
     heardAt = serverNow();
-    // A hidden tab's timers all but stop, so the feed also drives the alarms.
-    if (events.some(cannotWait) || hasPassed(2 * REDRAW_MS, now)) {
-      publish();
+    // Browsers throttle the timers of a hidden tab, so feed events also trigger `publishState`.
+    if (
+      events.some(requiresImmediatePublish) ||
+      hasPassed(2 * REDRAW_MS, now)
+    ) {
+      publishState();
     }
   };
 
@@ -136,26 +138,26 @@ export const followRace = ({
   };
 
   const feed = new LiveFeed(source, {onEvents, onStatus});
-  const redraw = setInterval(publish, REDRAW_MS);
+  const redraw = setInterval(publishState, REDRAW_MS);
   useFieldStore.setState({
     takeAlert(alert) {
       book.take(alert);
-      publish();
+      publishState();
     },
   });
   feed.start();
 
   return {
-    takeRoster(roster) {
-      const removed = field.takeRoster(roster);
+    applyRoster(roster) {
+      const removed = field.applyRoster(roster);
       book.keepOnly(({participantId}) => !removed.has(participantId));
-      publish();
+      publishState();
     },
     wake() {
       if (heardAt !== null && hasPassed(POLL_MS, heardAt)) {
         feed.reconnect();
       }
-      publish();
+      publishState();
     },
     stop() {
       stopped = true;

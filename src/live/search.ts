@@ -15,40 +15,44 @@ export const searchable = (bib: string, name: string): Searchable => ({
   nameKey: nameKeyOf(name),
 });
 
+const includesAll = (text: string, terms: string[]): boolean =>
+  terms.every(term => text.includes(term));
+
 /**
- * Finds people by bib or name, whatever the case, accents, word order and
- * leading zeros. The very bib comes first, then bibs that begin with it.
+ * Matches `query` against bibs and names, ignoring case, accents, word order and leading
+ * zeros. Results are ordered: literal bib, equivalent bib, bib prefix, then the rest.
  */
 export const searchPeople = <Person extends Searchable>(
   people: readonly Person[],
   query: string,
 ): readonly Person[] => {
-  const typed = query.trim();
-  const bibKey = bibKeyOf(typed);
+  const trimmedQuery = query.trim();
+  const bibKey = bibKeyOf(trimmedQuery);
   if (bibKey === '') {
     return people;
   }
-  const words = nameKeyOf(typed).split(/\s+/);
-  const asTyped: Person[] = [];
-  const sameBib: Person[] = [];
-  const bibBegins: Person[] = [];
-  const others: Person[] = [];
+  const hasLeadingZero = trimmedQuery.startsWith('0');
+  const nameTerms = nameKeyOf(trimmedQuery).split(/\s+/);
+  const literalMatches: Person[] = [];
+  const equivalentMatches: Person[] = [];
+  const prefixMatches: Person[] = [];
+  const otherMatches: Person[] = [];
   for (const person of people) {
-    if (person.bibKey === bibKey) {
-      (person.bib === typed ? asTyped : sameBib).push(person);
+    const matchIndex = person.bibKey.indexOf(bibKey);
+    if (matchIndex === 0 && person.bibKey.length === bibKey.length) {
+      (person.bib === trimmedQuery ? literalMatches : equivalentMatches).push(
+        person,
+      );
     } else if (
-      person.bibKey.startsWith(bibKey) ||
-      person.bib.startsWith(typed)
+      matchIndex === 0 ||
+      (hasLeadingZero && person.bib.startsWith(trimmedQuery))
     ) {
-      bibBegins.push(person);
-    } else if (
-      person.bibKey.includes(bibKey) ||
-      words.every(word => person.nameKey.includes(word))
-    ) {
-      others.push(person);
+      prefixMatches.push(person);
+    } else if (matchIndex > 0 || includesAll(person.nameKey, nameTerms)) {
+      otherMatches.push(person);
     }
   }
-  return asTyped.concat(sameBib, bibBegins, others);
+  return literalMatches.concat(equivalentMatches, prefixMatches, otherMatches);
 };
 
 /** The one person that a search can only mean: its very bib, or its only match. */

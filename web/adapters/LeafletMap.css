@@ -7,9 +7,10 @@
 }
 
 .map-grid .leaflet-tile {
-  box-sizing: border-box;
-  border: solid color-mix(in srgb, var(--grid) 45%, transparent);
-  border-width: 1px 0 0 1px;
+  --line: color-mix(in srgb, var(--grid) 45%, transparent) 1px, transparent 1px;
+  background-image:
+    linear-gradient(var(--line)), linear-gradient(90deg, var(--line));
+  background-size: 20% 20%;
 }
 
 .map-sheet {

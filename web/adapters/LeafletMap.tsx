@@ -12,7 +12,12 @@ import type {
 } from '../../src/platform/mapPort';
 import {colors, fonts, MIN_TARGET, radii, shadow} from '../../src/theme';
 import './LeafletMap.css';
-import {addSigns, groundLayer, linesLayer, PANES} from './LeafletMapCourse';
+import {
+  addSigns,
+  createGroundLayer,
+  linesLayer,
+  PANES,
+} from './LeafletMapCourse';
 import {addPins} from './LeafletMapPins';
 
 type Surface = {
@@ -34,7 +39,7 @@ const createSurface = (
 ): Surface => {
   const map = L.map(element, {
     center: [0, 0],
-    zoom: 3,
+    zoom: 3.5,
     minZoom: 3,
     maxZoom: 19,
     zoomSnap: 0.25,
@@ -61,21 +66,24 @@ const createSurface = (
     });
   });
 
-  // A map on a hidden screen has no size, so `fitBounds` is deferred until it has one.
-  let pendingBounds: Bounds | null = null;
+  // Fitted again after each resize until the user moves the map. A hidden map has no size to fit.
+  let focusBounds: Bounds | null = null;
+  map.on('movestart', () => (focusBounds = null));
   const applySize = (): void => {
     if (element.clientWidth === 0 || element.clientHeight === 0) {
       return;
     }
+    const bounds = focusBounds;
     map.invalidateSize({animate: false});
-    if (pendingBounds) {
-      const {south, west, north, east} = pendingBounds;
+    if (bounds) {
+      const {south, west, north, east} = bounds;
       const padding = Math.min(element.clientWidth, element.clientHeight) / 12;
-      pendingBounds = null;
       map.fitBounds(L.latLngBounds([south, west], [north, east]), {
         padding: [padding, padding],
         animate: false,
       });
+      // `fitBounds` fires `movestart` too.
+      focusBounds = bounds;
     }
   };
   const resizeObserver = new ResizeObserver(applySize);
@@ -87,7 +95,7 @@ const createSurface = (
     showPins: addPins(map, onPinPress),
     showSigns: addSigns(map),
     fitBounds(bounds) {
-      pendingBounds = bounds;
+      focusBounds = bounds;
       applySize();
     },
   };
@@ -138,7 +146,7 @@ const LeafletMap = ({
     }
   }, [focus]);
 
-  useLayer(surface, groundLayer, settings.data);
+  useLayer(surface, createGroundLayer, settings.data);
   useLayer(surface, linesLayer, lines);
   useEffect(() => surface.current!.showSigns(signs), [signs]);
   useEffect(() => surface.current!.showPins(pins), [pins]);

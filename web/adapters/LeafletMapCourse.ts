@@ -30,15 +30,18 @@ export const createTextIcon = (
   };
 };
 
+/** Several grid cells a tile: Leaflet's pruning time is quadratic in the tile count. */
+const GRID_TILE_SIZE = 480;
+
 /** With no tile server, a faint grid still shows the map move and zoom. */
-export const groundLayer = (settings?: ConsoleSettings): L.Layer =>
+export const createGroundLayer = (settings?: ConsoleSettings): L.Layer =>
   settings?.mapTileUrl
     ? L.tileLayer(settings.mapTileUrl, {
         attribution: createTextElement(settings.mapAttribution ?? '').innerHTML,
         maxNativeZoom: 18,
         maxZoom: 19,
       })
-    : L.gridLayer({className: 'map-grid', tileSize: 96});
+    : L.gridLayer({className: 'map-grid', tileSize: GRID_TILE_SIZE});
 
 /** Each kind of line is a few strokes laid over each other. */
 const STROKES: [MapLine['kind'], L.PolylineOptions][] = [

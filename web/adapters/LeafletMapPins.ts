@@ -1,7 +1,7 @@
 import L from 'leaflet';
 import type {Marker} from '../../core/api/participants';
 import {markerShapes} from '../../src/live/map/markerShapes';
-import {isUrgent} from '../../src/live/map/thinCrowd';
+import {isUrgent, MIN_REQUIRED_LAYER} from '../../src/live/map/thinCrowd';
 import type {MapPin} from '../../src/platform/mapPort';
 import {colors, markerTones, MIN_TARGET, tones} from '../../src/theme';
 import {createTextIcon, PANES} from './LeafletMapCourse';
@@ -120,8 +120,7 @@ export const addPins = (
   let currentPins: MapPin[] = [];
   let zooming = false;
 
-  const hasPriority = (pin: MapPin): boolean =>
-    pin.label !== undefined || isUrgent(pin.marker);
+  const hasPriority = (pin: MapPin): boolean => pin.layer >= MIN_REQUIRED_LAYER;
 
   const draw = (): void => {
     if (!zooming) {

@@ -50,7 +50,7 @@ const RaceFeed = ({event}: RaceFeedProps): null => {
 
   useEffect(() => {
     if (roster) {
-      race?.takeRoster(roster);
+      race?.applyRoster(roster);
     }
   }, [race, roster]);
 

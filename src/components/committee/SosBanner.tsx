@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {agoText, routeKmText} from '../../../core/format';
 import {unansweredSos} from '../../live/alertBoard';
-import {useField} from '../../live/useField';
+import {useFieldStore} from '../../live/fieldStore';
 import {centreOn, useViewStore} from '../../live/viewStore';
 import {joinFacts} from '../../live/words';
 import {colors, radii, space} from '../../theme';
@@ -18,7 +18,8 @@ const SosBanner = (): ReactElement | null => {
   const navigation = useNavigation();
   const wide = useWide();
   const openParticipant = useOpenParticipant();
-  const {board, now} = useField();
+  // Not `useField`, whose transition would delay the banner.
+  const {board, now} = useFieldStore();
   const [newest, ...others] = unansweredSos(board);
   if (!newest) {
     return null;
@@ -34,24 +35,31 @@ const SosBanner = (): ReactElement | null => {
     }
   };
 
+  const title = `SOS from ${newest.bib} ${newest.name}`;
+  const detail = joinFacts(
+    others.length > 0 && `and ${others.length} more`,
+    newest.progressM !== null && routeKmText(newest.progressM),
+    agoText(now - Date.parse(newest.raisedAt)),
+  );
+
+  // A child with the alert role is left out of the computed name, hence `aria-label`.
   return (
-    <Tappable onPress={handlePress} style={styles.banner}>
+    <Tappable
+      aria-label={`${title}, ${detail}. Respond`}
+      onPress={handlePress}
+      style={styles.banner}>
       <Icon name="exclamation-circle" size={28} color={colors.white} />
-      <View style={styles.words}>
+      <View style={styles.text}>
         <AppText
           role="alert"
           aria-live="assertive"
           variant="heading"
           color={colors.white}
-          numberOfLines={1}>
-          SOS from {newest.bib} {newest.name}
+          numberOfLines={2}>
+          {title}
         </AppText>
         <AppText variant="label" color={colors.white} numberOfLines={1}>
-          {joinFacts(
-            others.length > 0 && `and ${others.length} more`,
-            newest.progressM !== null && routeKmText(newest.progressM),
-            agoText(now - Date.parse(newest.raisedAt)),
-          )}
+          {detail}
         </AppText>
       </View>
       <View style={styles.pill}>
@@ -72,7 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     backgroundColor: colors.danger,
   },
-  words: {flex: 1},
+  text: {flex: 1},
   pill: {
     paddingHorizontal: space.m,
     paddingVertical: 6,

@@ -20,6 +20,8 @@ const MAX_ARROW_SPACING = 260;
 const MERGE_DISTANCE = 40;
 const MIN_ARROW_STEP_M = 125;
 const MAX_PLACE_NAME_COUNT = 24;
+/** A waypoint with such a name would duplicate the start or finish sign. */
+const ENDPOINT_NAME_PATTERN = /^(start|finish)$/i;
 
 const createSign = (
   {lat, lon}: LatLon,
@@ -60,7 +62,7 @@ const buildEndpointSigns = (
       }
       return courseNames.length === courses.length
         ? label
-        : `${label}: ${courseNames.join(', ')}`;
+        : `${courseNames.join(', ')} ${label.toLowerCase()}`;
     });
     signs.push(createSign(first.position, first.kind, textParts.join(' · ')));
     endpoints = endpoints.filter(endpoint => !merged.includes(endpoint));
@@ -151,7 +153,10 @@ export const buildCourseSigns = (
 
   return [
     ...buildEndpointSigns(courses, metresPerPoint),
-    ...landmarkSigns.filter(({kind}) => kind === 'waypoint'),
+    ...landmarkSigns.filter(
+      ({kind, text}) =>
+        kind === 'waypoint' && !ENDPOINT_NAME_PATTERN.test(text),
+    ),
     ...courses.flatMap(course =>
       buildKilometreSigns(course, metresPerPoint, courses.length > 1),
     ),

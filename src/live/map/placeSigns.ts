@@ -32,6 +32,17 @@ const TEXT_MARGIN = 10;
 const ARROW_SIZE = 16;
 const ROUTE_BOX_SIZE = 10;
 const MAX_BOXES_PER_ROUTE = 4000;
+/** Pins on the route would make these signs unreadable, and the map can do without some. */
+const MAX_ROUTE_OVERLAPS: Partial<Record<MapSign['kind'], number>> = {
+  place: 0,
+  kilometre: 1,
+};
+
+/** The whole-course button at the top right, and the scale bar at the bottom left. */
+const getControlBoxes = ({width, height}: Viewport): Box[] => [
+  {x: width - 30, y: 30, width: 60, height: 60},
+  {x: 55, y: height - 15, width: 110, height: 30},
+];
 
 /** Approximates the visible parts of the route lines by small boxes. */
 const sampleRouteBoxes = (courses: CourseRoute[], viewport: Viewport): Box[] =>
@@ -83,6 +94,7 @@ export const rankSignPlacements = (
         ...placement,
         cost: countRouteOverlaps(placement.box),
       }))
+      .filter(({cost}) => cost <= (MAX_ROUTE_OVERLAPS[sign.kind] ?? Infinity))
       .sort((a, b) => a.cost - b.cost),
   );
 };
@@ -98,6 +110,7 @@ export const placeSigns = (
   viewport: Viewport,
 ): MapSign[] => {
   const collisions = new CollisionIndex();
+  getControlBoxes(viewport).forEach(box => collisions.insertBox(box));
   for (const pin of pins) {
     if (pin.label !== undefined && (pin.selected || isUrgent(pin.marker))) {
       collisions.insertBox(getPinBox(pin, viewport));

@@ -30,23 +30,26 @@ export const URGENCY: Record<Marker, number> = {
   off_route: 5,
   sos: 6,
 };
-const MIN_REQUIRED_LAYER = 3;
+/** The lowest layer of a pin that thinning never removes. */
+export const MIN_REQUIRED_LAYER = 3;
 const NON_URGENT_MARKER_COUNT = 3;
 
 export const isUrgent = (marker: Marker): boolean =>
   marker === 'sos' || marker === 'off_route' || marker === 'not_moving';
 
-/** No filter or thinning removes these runners. One who went stale while off route is among them. */
-export const isAlwaysVisible = ({marker, routeStatus}: MapRunner): boolean =>
-  isUrgent(marker) || (marker === 'stale' && routeStatus === 'off');
+export const isStaleOffRoute = ({marker, routeStatus}: MapRunner): boolean =>
+  marker === 'stale' && routeStatus === 'off';
 
-const formatLabel = ({bib, marker, routeStatus}: MapRunner): string => {
-  if (marker === 'active') {
-    return bib;
+/** No filter or thinning removes these runners. */
+export const isAlwaysVisible = (runner: MapRunner): boolean =>
+  isUrgent(runner.marker) || isStaleOffRoute(runner);
+
+const formatLabel = (runner: MapRunner): string => {
+  const {bib, marker} = runner;
+  if (isStaleOffRoute(runner)) {
+    return `${bib} Stale, off route`;
   }
-  const suffix =
-    marker === 'stale' && routeStatus === 'off' ? ', off route' : '';
-  return `${bib} ${markerWords[marker]}${suffix}`;
+  return marker === 'active' ? bib : `${bib} ${markerWords[marker]}`;
 };
 
 /** Keeps the first runner of each marker in each grid cell, so that every state stays visible. */

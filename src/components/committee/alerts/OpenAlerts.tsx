@@ -1,10 +1,10 @@
 import {useMemo, useState} from 'react';
 import type {ReactElement} from 'react';
 import type {StaffEvent} from '../../../../core/api/events';
-import {countText} from '../../../../core/format';
-import {unansweredSilences, unansweredSos} from '../../../live/alertBoard';
+import {unansweredSos} from '../../../live/alertBoard';
 import {alertRows} from '../../../live/alertRows';
 import type {AlertRow, Unfolded} from '../../../live/alertRows';
+import {summariseStaleAlerts} from '../../../live/alertWords';
 import {useField} from '../../../live/useField';
 import {useViewStore} from '../../../live/viewStore';
 import {tones} from '../../../theme';
@@ -15,7 +15,7 @@ import PanelList from '../PanelList';
 import AlertCard from './AlertCard';
 import FoldRow from './FoldRow';
 
-const CLEAR = {
+const EMPTY_STATES = {
   urgent: {
     icon: 'check-circle',
     title: 'No urgent alerts',
@@ -38,16 +38,16 @@ type OpenAlertsProps = {event: StaffEvent; tab: 'urgent' | 'stale'};
 /** Always for every course: no filter hides an alert. */
 const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
   const {board, now, status} = useField();
-  const [unfolded, setUnfolded] = useState<Unfolded>(null);
+  const [expanded, setExpanded] = useState<Unfolded>(null);
   const rows = useMemo(
-    () => board && alertRows(board, tab, event, unfolded),
-    [board, tab, event, unfolded],
+    () => board && alertRows(board, tab, event, expanded),
+    [board, tab, event, expanded],
   );
 
   if (!board) {
     return <Loading what="alerts" />;
   }
-  const silences = tab === 'urgent' ? unansweredSilences(board).length : 0;
+  const staleSummary = tab === 'urgent' ? summariseStaleAlerts(board) : null;
 
   const renderRow = (row: AlertRow): ReactElement => {
     switch (row.kind) {
@@ -66,21 +66,23 @@ const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
             title={row.title}
             detail={row.detail}
             open={row.open}
-            onPress={() => setUnfolded(row.open ? null : row.opens)}
+            onPress={() => setExpanded(row.open ? null : row.opens)}
           />
         );
       case 'clear':
-        return <EmptyState {...CLEAR[status === 'lost' ? 'lost' : tab]} />;
+        return (
+          <EmptyState {...EMPTY_STATES[status === 'lost' ? 'lost' : tab]} />
+        );
     }
   };
 
   return (
     <>
-      {silences > 0 && (
+      {staleSummary !== null && (
         <InfoRow
           icon="square"
           iconColor={tones.quiet.ink}
-          text={`${countText(silences, 'silent runner')} to check`}
+          text={staleSummary}
           onPress={() => useViewStore.setState({alertsTab: 'stale'})}
         />
       )}

@@ -11,7 +11,10 @@ import Chip from '../../Chip';
 import Cluster from '../../Cluster';
 import StateChips from '../StateChips';
 
-const DISC = 60;
+const DISC_SIZE = 60;
+/** Longer text uses a smaller font, so that it does not push the position off a phone's screen. */
+const MAX_LARGE_BIB_LENGTH = 5;
+const MAX_LARGE_NAME_LENGTH = 24;
 
 type IdentityProps = {
   person: Pick<
@@ -28,12 +31,20 @@ const Identity = ({person, marker}: IdentityProps): ReactElement => (
       role="group"
       aria-label={`Bib ${person.bib}`}
       style={styles.disc}>
-      <AppText variant="title" color={colors.white} centred>
+      <AppText
+        variant={person.bib.length > MAX_LARGE_BIB_LENGTH ? 'strong' : 'title'}
+        color={colors.white}
+        centred>
         {person.bib}
       </AppText>
     </View>
-    <View style={styles.words}>
-      <AppText role="heading" aria-level={2} variant="title">
+    <View style={styles.text}>
+      <AppText
+        role="heading"
+        aria-level={2}
+        variant={
+          person.name.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'
+        }>
         {person.name}
       </AppText>
       <Cluster style={styles.chips}>
@@ -47,15 +58,15 @@ const Identity = ({person, marker}: IdentityProps): ReactElement => (
 const styles = StyleSheet.create({
   identity: {flexDirection: 'row', alignItems: 'center', gap: space.m},
   disc: {
-    minWidth: DISC,
-    minHeight: DISC,
+    minWidth: DISC_SIZE,
+    minHeight: DISC_SIZE,
     maxWidth: '40%',
     justifyContent: 'center',
     paddingHorizontal: space.s,
-    borderRadius: DISC / 2,
+    borderRadius: DISC_SIZE / 2,
     backgroundColor: colors.navy,
   },
-  words: {flex: 1, gap: 2},
+  text: {flex: 1, gap: 2},
   chips: {gap: space.xs},
 });
 

@@ -6,6 +6,7 @@ import {useCourseRoutes} from '../../../live/courseQueries';
 import type {Runner} from '../../../live/field';
 import {surroundingsOf} from '../../../live/map/viewport';
 import {useTrail} from '../../../live/participantQueries';
+import {usePosition} from '../../../live/useField';
 import {colors, radii} from '../../../theme';
 import Tappable from '../../Tappable';
 import RaceMap from '../map/RaceMap';
@@ -16,8 +17,8 @@ type TrailMapProps = {event: StaffEvent; runner: Runner; onPress(): void};
 const TrailMap = ({event, runner, onPress}: TrailMapProps): ReactElement => {
   const courses = useCourseRoutes(event, runner.courseId);
   const trail = useTrail(runner);
-  const {fix} = runner;
-  const focus = useMemo(() => fix && surroundingsOf(fix), [fix]);
+  const position = usePosition(runner);
+  const focus = useMemo(() => position && surroundingsOf(position), [position]);
   return (
     <View style={styles.frame}>
       <RaceMap

@@ -35,7 +35,7 @@ const CheckpointRunners = ({
   const listed = lists?.[list];
 
   const renderRunner = (runner: Runner): ReactElement => {
-    const passedAt = times?.get(runner.id);
+    const passedAt = times?.[runner.index];
     const note =
       passedAt === undefined
         ? undefined

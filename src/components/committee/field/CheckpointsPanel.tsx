@@ -1,4 +1,4 @@
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import type {ReactElement} from 'react';
 import type {StaffEvent} from '../../../../core/api/events';
 import type {CheckpointList} from '../../../live/checkpointLists';
@@ -18,8 +18,7 @@ import CheckpointRunners from './CheckpointRunners';
 type CheckpointsPanelProps = {event: StaffEvent};
 
 const CheckpointsPanel = ({event}: CheckpointsPanelProps): ReactElement => {
-  // Each checkpoint goes through the whole field. Deferred, React pauses between them.
-  const {runners, now} = useDeferredValue(useField());
+  const {runners, now} = useField();
   const wide = useWide();
   const courseId = useCourseId(event);
   const query = useCheckpoints(event.id);

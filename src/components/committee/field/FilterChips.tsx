@@ -7,7 +7,7 @@ import {
   countOf,
   everyone,
   lowBattery,
-  markerCounts,
+  countMarkers,
   stoppedMidCourse,
   withMarker,
 } from '../../../live/filters';
@@ -24,7 +24,7 @@ const FilterChips = ({runners, chosen}: FilterChipsProps): ReactElement => {
   const [expanded, setExpanded] = useState(false);
 
   const options = useMemo(() => {
-    const counts = markerCounts(runners);
+    const counts = countMarkers(runners);
     const filterCounts: [FieldFilter, number][] = [
       [everyone, runners.length],
       ...MARKERS_BY_URGENCY.map((marker): [FieldFilter, number] => [

@@ -5,9 +5,13 @@ import type {Checkpoint, Passage} from '../../../../core/api/checkpoints';
 import type {List} from '../../../../core/api/common';
 import {SECOND_MS} from '../../../../core/clock';
 import {useStaffQuery} from '../../../api/staffQueries';
-import {checkpointLists, passageTimes} from '../../../live/checkpointLists';
+import {
+  buildCheckpointLists,
+  buildPassageTimes,
+} from '../../../live/checkpointLists';
 import type {CheckpointList, PassageTimes} from '../../../live/checkpointLists';
 import type {Runner} from '../../../live/field';
+import {useFieldStore} from '../../../live/fieldStore';
 
 type CheckpointLists = {
   query: UseQueryResult<List<Passage>>;
@@ -20,20 +24,24 @@ export const useCheckpointLists = (
   runners: readonly Runner[],
   now: number,
 ): CheckpointLists => {
-  // Live positions keep the counts right in between, so a large field asks less often.
-  const everyMs = 10 * SECOND_MS + 2 * runners.length;
+  // Live positions update the counts between fetches, so a large field can refetch less often.
+  const refetchIntervalMs = 10 * SECOND_MS + 2 * runners.length;
   const query = useStaffQuery<List<Passage>>(
     `/checkpoints/${checkpoint.id}/passages`,
     {
-      refetchInterval: everyMs,
+      refetchInterval: refetchIntervalMs,
       structuralSharing: false,
       subscribed: useIsFocused(),
     },
   );
   const {data} = query;
-  const times = useMemo(() => data && passageTimes(data), [data]);
+  const runnersById = useFieldStore(state => state.runnersById);
+  const times = useMemo(
+    () => data && buildPassageTimes(data, runnersById),
+    [data, runnersById],
+  );
   const lists = useMemo(
-    () => times && checkpointLists(checkpoint, runners, times, now),
+    () => times && buildCheckpointLists(checkpoint, runners, times, now),
     [checkpoint, runners, times, now],
   );
   return {query, times, lists};

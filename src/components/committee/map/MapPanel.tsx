@@ -16,7 +16,7 @@ import {
   useViewStore,
 } from '../../../live/viewStore';
 import {markerWords} from '../../../live/words';
-import {colors, radii, shadow, space} from '../../../theme';
+import {colors, space} from '../../../theme';
 import AppText from '../../AppText';
 import IconButton from '../../IconButton';
 import {useWide} from '../../useWide';
@@ -61,17 +61,18 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
   const highlightedId = selectedId ?? centredId;
   const trail = useTrail(useRunner(highlightedId));
 
-  const visibleRunners = useMemo(
-    () =>
-      (runners ?? []).filter(
-        runner =>
-          ((courseId ?? runner.courseId) === runner.courseId &&
-            (filter ?? runner.marker) === runner.marker) ||
-          isAlwaysVisible(runner) ||
-          runner.id === highlightedId,
-      ),
-    [runners, courseId, filter, highlightedId],
-  );
+  const visibleRunners = useMemo(() => {
+    if (!runners || (courseId === null && filter === null)) {
+      return runners ?? [];
+    }
+    return runners.filter(
+      runner =>
+        isAlwaysVisible(runner) ||
+        runner.id === highlightedId ||
+        ((courseId === null || runner.courseId === courseId) &&
+          (filter === null || runner.marker === filter)),
+    );
+  }, [runners, courseId, filter, highlightedId]);
   const {focus, viewport, setViewport, showWholeRace} = useMapFocus(
     courses,
     visibleRunners,
@@ -103,6 +104,13 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
 
   return (
     <View role="region" aria-label="Live map" style={styles.fill}>
+      {/* Not an overlay, which could cover an SOS marker on a small screen. */}
+      {(event.courses.length > 1 || hint !== null) && (
+        <View style={styles.toolbar}>
+          <CourseFilter event={event} />
+          {hint !== null && <AppText variant="label">{hint}</AppText>}
+        </View>
+      )}
       <View style={styles.fill}>
         <RaceMap
           eventId={event.id}
@@ -115,19 +123,13 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
           onPinPress={handlePinPress}
         />
         <View style={styles.overlay}>
-          <View style={styles.choices}>
-            <CourseFilter event={event} />
+          <View style={styles.overlayStart}>
             {viewport && (
               <OutOfViewButton
                 runners={visibleRunners}
                 viewport={viewport}
                 onPress={showWholeRace}
               />
-            )}
-            {hint && (
-              <AppText variant="label" style={styles.hint}>
-                {hint}
-              </AppText>
             )}
           </View>
           <IconButton
@@ -165,14 +167,14 @@ const styles = StyleSheet.create({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-  choices: {flexShrink: 1, gap: space.s, pointerEvents: 'box-none'},
-  hint: {
-    alignSelf: 'flex-start',
+  overlayStart: {flexShrink: 1, pointerEvents: 'box-none'},
+  toolbar: {
+    gap: space.xs,
     paddingHorizontal: space.m,
-    paddingVertical: space.s,
-    borderRadius: radii.card,
+    paddingVertical: 6,
+    borderBottomWidth: 1,
+    borderColor: colors.track,
     backgroundColor: colors.white,
-    ...shadow,
   },
   panel: {
     padding: 10,

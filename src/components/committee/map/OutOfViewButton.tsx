@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {numberText} from '../../../../core/format';
 import type {Runner} from '../../../live/field';
-import {markerCounts} from '../../../live/filters';
-import {isUrgent} from '../../../live/map/thinCrowd';
+import {countMarkers} from '../../../live/filters';
+import {isAlwaysVisible} from '../../../live/map/thinCrowd';
 import {isInside} from '../../../live/map/viewport';
 import type {Viewport} from '../../../platform/mapPort';
 import Chip from '../../Chip';
@@ -22,12 +22,13 @@ const OutOfViewButton = ({
   onPress,
 }: OutOfViewButtonProps): ReactElement | null => {
   const outside = runners.filter(
-    ({marker, fix}) => isUrgent(marker) && fix && !isInside(viewport, fix),
+    runner =>
+      isAlwaysVisible(runner) && runner.fix && !isInside(viewport, runner.fix),
   );
   if (outside.length === 0) {
     return null;
   }
-  const counts = markerCounts(outside);
+  const counts = countMarkers(outside);
   const summary = [
     counts.sos > 0 && `${numberText(counts.sos)} SOS`,
     counts.off_route > 0 && `${numberText(counts.off_route)} off route`,

@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import type {Marker} from '../../../../core/api/participants';
 import {numberText} from '../../../../core/format';
 import type {Runner} from '../../../live/field';
-import {markerCounts} from '../../../live/filters';
+import {countMarkers} from '../../../live/filters';
 import {isUrgent} from '../../../live/map/thinCrowd';
 import {MARKERS_BY_URGENCY, markerWords} from '../../../live/words';
 import {colors, markerTones, radii, space, tones} from '../../../theme';
@@ -28,7 +28,7 @@ const StateCounts = ({
   onChoose,
 }: StateCountsProps): ReactElement => {
   const [oneLine, setOneLine] = useState(false);
-  const counts = markerCounts(runners);
+  const counts = countMarkers(runners);
 
   const renderCount = (marker: Marker): ReactElement => {
     const checked = marker === chosen;

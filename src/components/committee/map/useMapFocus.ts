@@ -1,9 +1,10 @@
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import type {LatLon} from '../../../../core/geo';
 import type {Runner} from '../../../live/field';
 import type {CourseRoute} from '../../../live/map/courseSigns';
 import {boundsOf, isInside, surroundingsOf} from '../../../live/map/viewport';
 import {isAlwaysVisible} from '../../../live/map/thinCrowd';
-import {useRunner} from '../../../live/useField';
+import {usePosition, useRunner} from '../../../live/useField';
 import {useViewStore} from '../../../live/viewStore';
 import type {Bounds, Viewport} from '../../../platform/mapPort';
 
@@ -33,28 +34,30 @@ export const useMapFocus = (
 ): MapFocus => {
   const [focus, setFocus] = useState<Bounds | null>(null);
   const [viewport, setViewport] = useState<Viewport>();
-  const previousFix = useRef<Runner['fix']>(null);
+  const previousPosition = useRef<LatLon>(null);
   const centred = useViewStore(state => state.centred);
-  const fix = useRunner(centred?.participantId)?.fix ?? null;
+  const position = usePosition(useRunner(centred?.participantId));
 
   const routeIds = courses.map(({route}) => route.id).join();
-  const canCentre = fix !== null;
+  const canCentre = position !== null;
   const hasContent = routeIds !== '' || runners.some(runner => runner.fix);
   const resetFocus = useEffectEvent(() =>
-    setFocus(fix ? surroundingsOf(fix) : getRaceBounds(courses, runners)),
+    setFocus(
+      position ? surroundingsOf(position) : getRaceBounds(courses, runners),
+    ),
   );
   useEffect(() => resetFocus(), [centred, canCentre, routeIds, hasContent]);
 
   useEffect(() => {
     const wasVisible =
       viewport &&
-      previousFix.current &&
-      isInside(viewport, previousFix.current);
-    if (fix && wasVisible && !isInside(viewport, fix)) {
-      setFocus(surroundingsOf(fix));
+      previousPosition.current &&
+      isInside(viewport, previousPosition.current);
+    if (position && wasVisible && !isInside(viewport, position)) {
+      setFocus(surroundingsOf(position));
     }
-    previousFix.current = fix;
-  }, [fix, viewport]);
+    previousPosition.current = position;
+  }, [position, viewport]);
 
   return {
     focus,
