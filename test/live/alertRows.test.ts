@@ -2,7 +2,11 @@ import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import {alertBoard, unansweredCount} from '../../src/live/alertBoard';
 import {AlertBook} from '../../src/live/alertBook';
 import {alertRows} from '../../src/live/alertRows';
-import {alertPlaceLines, describeMovement} from '../../src/live/alertWords';
+import {
+  alertPlaceLines,
+  describeMovement,
+  summariseStaleAlerts,
+} from '../../src/live/alertWords';
 import {buildAlert, buildEvent, buildFix, formatIsoAgo, NOW} from './builders';
 
 const buildStaleAlert = (id, progressM, ageMs = 4 * MINUTE_MS) =>
@@ -112,6 +116,18 @@ test('the badge counts open urgent, isolated and overdue alerts only', () => {
     buildAlert({id: '8', type: 'off_route', silent: true}),
   ]);
   expect(unansweredCount(board)).toBe(3);
+});
+
+test.each([
+  ['no alerts', null, []],
+  ['a group', '3 silent in 1 stretch', GROUPED_ALERTS],
+  [
+    'a group with an overdue member',
+    '1 silent runner to check',
+    [...GROUPED_ALERTS, OVERDUE_ALERT],
+  ],
+])('the stale summary of %s is %j', (_title, expectedText, alerts) => {
+  expect(summariseStaleAlerts(buildBoard(alerts))).toBe(expectedText);
 });
 
 describe('alert position', () => {

@@ -41,6 +41,7 @@ export const buildRunner = ({
   id,
   name,
   ...searchable(bib, name),
+  index: 0,
   courseId: '1',
   state: 'tracking',
   raceStatus: 'on_course',

@@ -1,5 +1,8 @@
 import {HOUR_MS, MINUTE_MS} from '../../core/clock';
-import {checkpointLists} from '../../src/live/checkpointLists';
+import {
+  buildCheckpointLists,
+  buildPassageTimes,
+} from '../../src/live/checkpointLists';
 import {buildFix, buildRunner, formatIsoAgo, NOW} from './builders';
 
 const PAST_CUTOFF = formatIsoAgo(10 * MINUTE_MS);
@@ -7,9 +10,15 @@ const PAST_CUTOFF = formatIsoAgo(10 * MINUTE_MS);
 /** Returns the names of the lists that contain the runner, for a checkpoint at km 10. */
 const getListNames = ({cutoffAt = null, passedAt, ...overrides}) => {
   const runner = buildRunner(overrides);
-  const passageTimes = new Map(passedAt ? [[runner.id, passedAt]] : []);
+  const items = passedAt
+    ? [{participantId: runner.id, passedAt: new Date(passedAt).toISOString()}]
+    : [];
+  const passageTimes = buildPassageTimes(
+    {items},
+    new Map([[runner.id, runner]]),
+  );
   const checkpoint = {courseId: '1', distanceM: 10_000, cutoffAt};
-  const lists = checkpointLists(checkpoint, [runner], passageTimes, NOW);
+  const lists = buildCheckpointLists(checkpoint, [runner], passageTimes, NOW);
   return Object.keys(lists).filter(name => lists[name].includes(runner));
 };
 

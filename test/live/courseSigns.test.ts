@@ -68,8 +68,8 @@ test('an endpoint that only some courses use names them', () => {
   ];
   expect(getSignTexts(courses, ['start', 'finish'])).toEqual([
     'Start',
-    'Finish: Marathon',
-    'Finish: Half',
+    'Marathon finish',
+    'Half finish',
   ]);
 });
 

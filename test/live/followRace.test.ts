@@ -22,7 +22,7 @@ beforeEach(() => {
     onChanged,
     onRefused: jest.fn(),
   });
-  race.takeRoster(rosterOf([['1', '020', 'Zoë Müller', '1']]));
+  race.applyRoster(rosterOf([['1', '020', 'Zoë Müller', '1']]));
 });
 
 afterEach(() => {
@@ -50,6 +50,16 @@ describe('markers', () => {
     source.sendEvent('markers', buildLiveRows([runner]));
     await advanceWithPings(SECOND_MS);
     expect(getRunner()).toMatchObject({bib: '020', fix: {progressM: 4500}});
+  });
+
+  test('a row that arrives before its roster entry is applied with the roster', () => {
+    sendSnapshot({runner: buildRunner({id: '2'})});
+    race.applyRoster(rosterOf([['2', '201', 'Tom Okafor', '1']]));
+    expect(getRunner()).toMatchObject({
+      bib: '201',
+      marker: 'active',
+      fix: {progressM: 4000},
+    });
   });
 
   test('a marker turns stale after 3 minutes without an update', async () => {
@@ -128,13 +138,13 @@ describe('alerts', () => {
 
   test('removing a participant from the roster removes their alerts', () => {
     sendSnapshot({alerts: [buildAlert({type: 'stale'})]});
-    race.takeRoster([]);
+    race.applyRoster([]);
     expect(getAlerts()).toEqual([]);
   });
 
   test('an SOS from a participant not yet in the roster is kept', () => {
     sendSnapshot({alerts: [buildAlert({id: '2'})]});
-    race.takeRoster([]);
+    race.applyRoster([]);
     expect(getAlerts()).toMatchObject([{participantId: '2'}]);
   });
 });
