@@ -15,7 +15,7 @@ const PrivacyPage = ({contact}: PrivacyPageProps): ReactElement => (
           until you press STOP or leave the event, the event is closed, or two
           hours have passed since its end.
         </li>
-        <li>Your position when you send an SOS, tracking or not.</li>
+        <li>Your position when you send an SOS, also after STOP.</li>
         <li>
           From joining on, an id of your phone, its battery level, and its
           location, notification and battery settings.

@@ -4,7 +4,8 @@ import type {Duty, Engine} from './engine';
 import {createFixFilter} from './fixFilter';
 import {sampleFix} from './sampler';
 import type {Sample} from './sampler';
-import type {Position} from './session';
+import type {Position, Session} from './session';
+import {needsSosFix} from './sosPositionUpdate';
 import {trimDegrees} from './storedFormat';
 import {
   isLocationCut,
@@ -13,8 +14,8 @@ import {
   slowdownOf,
 } from './trackerState';
 
-/** How overdue a fix is before the watch is thought dead. */
-const SILENCE_MS = 30 * SECOND_MS;
+/** A watch with no fix for its interval plus this long is reopened. */
+const FIX_TIMEOUT_MS = 30 * SECOND_MS;
 
 type Watch = {
   intervalMs: number;
@@ -23,7 +24,10 @@ type Watch = {
   close(): void;
 };
 
-/** Keeps exactly one GPS watch while tracking, and turns its fixes into queued points. */
+const needsGps = (session: Session | null): boolean =>
+  isTracking(session) || needsSosFix(session);
+
+/** Keeps exactly one GPS watch while `needsGps`. Queues its fixes as points only while tracking. */
 export const createRecorder = (
   engine: Engine,
   onPoint: (position: Position) => void,
@@ -36,7 +40,7 @@ export const createRecorder = (
 
   const recordFix = (fix: RawFix, isFirstOfWatch: boolean): void => {
     const state = store.getState();
-    if (!isTracking(state.session) || !isFresh(fix, isFirstOfWatch)) {
+    if (!needsGps(state.session) || !isFresh(fix, isFirstOfWatch)) {
       return;
     }
     lastFixAt = clock.steady();
@@ -46,11 +50,14 @@ export const createRecorder = (
       lon: trimDegrees(fix.lon),
       accuracyM: Math.ceil(fix.accuracyM),
     };
+    store.setState({lastFix: position});
+    if (!isTracking(state.session)) {
+      return;
+    }
     const sample = sampleFix(lastSample, fix, lastFixAt, {
       intervalMs: sampleIntervalMs(state, engine.session().entry),
       heartbeatMs: MINUTE_MS * slowdownOf(state),
     });
-    store.setState({lastFix: position});
     if (sample) {
       lastSample = sample;
       queue.addPoint({
@@ -62,29 +69,30 @@ export const createRecorder = (
     }
   };
 
-  const open = (intervalMs: number, openedWhileCut: boolean): Watch => {
-    let fixes = 0;
+  const openWatch = (intervalMs: number, openedWhileCut: boolean): Watch => {
+    let fixCount = 0;
     return {
       intervalMs,
       openedWhileCut,
       openedAt: clock.steady(),
       close: ports.location.watch(intervalMs, fix =>
-        engine.launch(() => recordFix(fix, fixes++ === 0)),
+        engine.launch(() => recordFix(fix, fixCount++ === 0)),
       ),
     };
   };
 
   // A watch that is cleared soon after it starts can leak, hence at most once a minute.
-  const isWornOut = (current: Watch, intervalMs: number): boolean => {
+  const shouldReopenWatch = (current: Watch, intervalMs: number): boolean => {
     const now = clock.steady();
-    const silentMs = now - Math.max(lastFixAt, current.openedAt);
+    const sinceLastFixMs = now - Math.max(lastFixAt, current.openedAt);
     return (
       now - current.openedAt >= MINUTE_MS &&
-      (current.intervalMs !== intervalMs || silentMs >= intervalMs + SILENCE_MS)
+      (current.intervalMs !== intervalMs ||
+        sinceLastFixMs >= intervalMs + FIX_TIMEOUT_MS)
     );
   };
 
-  const close = (): void => {
+  const closeWatch = (): void => {
     const closing = watch;
     watch = null;
     closing?.close();
@@ -93,20 +101,21 @@ export const createRecorder = (
   return {
     step: () => {
       const state = store.getState();
-      if (!isTracking(state.session)) {
+      if (!needsGps(state.session)) {
         lastSample = null;
-        close();
+        closeWatch();
         return;
       }
       const intervalMs = sampleIntervalMs(state, engine.session().entry);
       const isCut = isLocationCut(state);
       if (
         watch &&
-        (isWornOut(watch, intervalMs) || (watch.openedWhileCut && !isCut))
+        (shouldReopenWatch(watch, intervalMs) ||
+          (watch.openedWhileCut && !isCut))
       ) {
-        close();
+        closeWatch();
       }
-      watch ??= open(intervalMs, isCut);
+      watch ??= openWatch(intervalMs, isCut);
     },
   };
 };

@@ -63,7 +63,10 @@ export const hearOfSos = (
   }
 };
 
-const requestOf = (clientId: string, position: Position | null): SosRequest =>
+export const buildSosRequest = (
+  clientId: string,
+  position: Position | null,
+): SosRequest =>
   position
     ? {
         clientId,
@@ -79,7 +82,7 @@ export const createSosSender = (engine: Engine): Duty => {
   const send = async (sos: Sos): Promise<void> => {
     const position = sosPosition(engine.store.getState());
     const {state} = await ask(engine, token =>
-      engine.api.raiseSos(token, requestOf(sos.clientId, position)),
+      engine.api.raiseSos(token, buildSosRequest(sos.clientId, position)),
     );
     hearOfSos(engine, {...sos, position}, state);
   };

@@ -16,6 +16,7 @@ import {createRecorder} from './recorder';
 import {restore, saveClockOffset} from './restore';
 import {createRouteCheck} from './routeCheck';
 import {createSosSender, dismissResolvedSos, raiseSos} from './sos';
+import {createSosPositionUpdater} from './sosPositionUpdate';
 import {beginStint, endStint} from './stint';
 import type {TrackerState} from './trackerState';
 import {createTurns} from './turns';
@@ -80,6 +81,7 @@ export const createTracker = (
   const membership = createMembership(engine);
   const duties: Duty[] = [
     createSosSender(engine),
+    createSosPositionUpdater(engine),
     createAutoStop(engine),
     createRecorder(engine, routeCheck.check),
     uploader,

@@ -3,6 +3,7 @@ import {agoText, coordinatesText, eventTimeText} from '../../../core/format';
 import {useTracker, useTrackerState} from '../../contexts/TrackerContext';
 import type {Entry, Position, Session} from '../../tasks/session';
 import {sosPosition} from '../../tasks/sos';
+import {hasFixSinceSos} from '../../tasks/sosPositionUpdate';
 import {isTracking} from '../../tasks/trackerState';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -83,9 +84,10 @@ const SosCallout = ({session, now}: SosCalloutProps): ReactElement | null => {
     );
   }
 
-  const waitingAdvice = isTracking(session)
-    ? 'Stay where you are if that is safe.'
-    : 'They cannot see where you are now: start tracking if you can.';
+  const waitingAdvice =
+    isTracking(session) || hasFixSinceSos(sos)
+      ? 'Stay where you are if that is safe.'
+      : 'They cannot see where you are now: start tracking if you can.';
   return (
     <Callout
       tone="info"
