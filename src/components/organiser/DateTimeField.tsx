@@ -3,7 +3,7 @@ import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {space} from '../../theme';
 import AppText from '../AppText';
 import Cluster from '../Cluster';
@@ -20,6 +20,10 @@ type DateTimeFieldProps<Values extends FieldValues, Output> = {
   onDayChange?(day: string): void;
 };
 
+// Multiplied by `fontScale`, so that the two inputs wrap instead of clipping large text.
+const DAY_WIDTH = 180;
+const TIME_WIDTH = 90;
+
 /** Edits a wall-clock time such as 2027-10-30T22:00. */
 const DateTimeField = <Values extends FieldValues, Output>({
   control,
@@ -28,6 +32,7 @@ const DateTimeField = <Values extends FieldValues, Output>({
   hint,
   onDayChange,
 }: DateTimeFieldProps<Values, Output>): ReactElement => {
+  const {fontScale} = useWindowDimensions();
   const {field, fieldState} = useController({control, name});
   const [day, time = ''] = (field.value ?? '').split('T');
   const [typedTime, setTypedTime] = useState(time);
@@ -58,7 +63,7 @@ const DateTimeField = <Values extends FieldValues, Output>({
   return (
     <View style={styles.field}>
       <Cluster>
-        <View style={styles.day}>
+        <View style={[styles.day, {flexBasis: DAY_WIDTH * fontScale}]}>
           <PickerField
             label={`${label} date`}
             icon="calendar"
@@ -67,7 +72,7 @@ const DateTimeField = <Values extends FieldValues, Output>({
             onPress={() => setIsCalendarOpen(true)}
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.time, {flexBasis: TIME_WIDTH * fontScale}]}>
           <TextField
             ref={field.ref}
             label={`${label} time`}
@@ -96,8 +101,8 @@ const DateTimeField = <Values extends FieldValues, Output>({
 
 const styles = StyleSheet.create({
   field: {gap: space.xs},
-  day: {flexGrow: 2, flexBasis: 180},
-  time: {flexGrow: 1, flexBasis: 90},
+  day: {flexGrow: 2, flexShrink: 1},
+  time: {flexGrow: 1},
 });
 
 export default DateTimeField;

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useDeferredValue, useMemo, useRef, useState} from 'react';
@@ -25,34 +26,39 @@ const RosterList = ({
   panel,
 }: RosterListProps): ReactElement => {
   const wide = useWide();
-  const list = useRef<FlashListRef<RosterEntry>>(null);
+  const isFocused = useIsFocused();
+  const listRef = useRef<FlashListRef<RosterEntry>>(null);
   const [query, setQuery] = useState('');
-  const sought = useDeferredValue(query);
-  const found = useMemo(() => searchPeople(people, sought), [people, sought]);
+  const deferredQuery = useDeferredValue(query);
+  const matches = useMemo(
+    () => searchPeople(people, deferredQuery),
+    [people, deferredQuery],
+  );
 
-  const handleQuery = (typed: string): void => {
-    setQuery(typed);
+  const handleQueryChange = (text: string): void => {
+    setQuery(text);
     if (wide) {
-      list.current?.scrollToTop({animated: false});
+      listRef.current?.scrollToTop({animated: false});
     }
   };
 
-  const search = (people.length > 0 || query !== '') && (
+  const searchField = (people.length > 0 || query !== '') && (
     <TextField
       search
       label="Search by bib or name"
       value={query}
-      onChangeText={handleQuery}
+      onChangeText={handleQueryChange}
     />
   );
 
   return (
     <View style={styles.columns}>
       <View style={styles.list}>
-        {wide && <View style={styles.above}>{search}</View>}
+        {wide && <View style={styles.above}>{searchField}</View>}
         <FlashList
-          ref={list}
-          data={found}
+          ref={listRef}
+          // In a covered screen each row measures 0 high, so FlashList would render all of them.
+          data={isFocused ? matches : []}
           keyExtractor={({id}) => id}
           renderItem={({item}) => renderPerson(item)}
           keyboardShouldPersistTaps="handled"
@@ -61,7 +67,7 @@ const RosterList = ({
             wide ? null : (
               <View style={styles.above}>
                 {panel}
-                {search}
+                {searchField}
               </View>
             )
           }

@@ -72,3 +72,16 @@ test('a CSV file with a duplicate bib is rejected with its row number', async ({
   await expect(getVisibleText(page, 'Nothing was imported')).toBeVisible();
   await expect(page.getByText('Row 3', {exact: true})).toBeVisible();
 });
+
+test('a start list covered by another screen renders no rows', async ({
+  race,
+  openEventPage,
+}) => {
+  await addEntrant(race, {name: 'Jo Müller'});
+  const page = await openEventPage('/start-list', SCREENS.phone);
+  await expect(page.getByText('Jo Müller')).toBeVisible();
+
+  await getButton(page, 'Import CSV').click();
+
+  await expect(page.getByText('Jo Müller')).not.toBeAttached();
+});
