@@ -22,13 +22,17 @@ export const uploadRoute = ({organiser, event}: Race, points: CoursePoint[]) =>
     ),
   );
 
-/** Creates a live event on `straightRoute` with one tracking runner. */
-export const createTrackedRunner = async (
+/** Creates a live event on `straightRoute`. */
+export const createStraightRace = async (
   server: TestServer,
   eventInput: Parameters<typeof createRace>[1] = {},
 ) => {
   const race = await createRace(server, eventInput);
   await uploadRoute(race, COURSE);
+  return race;
+};
+
+export const addTrackedRunner = async (race: Race) => {
   const phone = await startRunner(race);
   const getAsStaff = (path: string) => ok(race.organiser.get(path));
   return {
@@ -49,7 +53,9 @@ export const createTrackedRunner = async (
       ok(phone.post('/points', {items, latest})),
     getDetail: () => getAsStaff(`/participants/${phone.id}`),
     getAlerts: async () =>
-      (await getAsStaff(`/alerts?eventId=${race.event.id}`)).items,
+      (await getAsStaff(`/alerts?eventId=${race.event.id}`)).items.filter(
+        ({participantId}) => participantId === phone.id,
+      ),
     getTrailSeqs: async () =>
       (
         await getAsStaff(`/participants/${phone.id}/points?limit=5000`)

@@ -8,9 +8,17 @@ import {runSweep} from '../../support/runSweep';
 import {serverForFile} from '../../support/serverForFile';
 import {ok} from '../../support/testClient';
 import {startTestServer} from '../../support/testServer';
-import {createTrackedRunner, straightRoute, uploadRoute} from './raceApi';
+import {
+  addTrackedRunner,
+  createStraightRace,
+  straightRoute,
+  uploadRoute,
+} from './raceApi';
 
 const server = serverForFile();
+
+const createRaceWithRunner = async eventInput =>
+  addTrackedRunner(await createStraightRace(server, eventInput));
 
 // Stays below the rate limit on sign-in codes.
 beforeEach(() => server.clock.advance(HOUR_MS));
@@ -18,7 +26,7 @@ beforeEach(() => server.clock.advance(HOUR_MS));
 describe('before startsAt', () => {
   let runner;
   beforeEach(async () => {
-    runner = await createTrackedRunner(server, {
+    runner = await createRaceWithRunner({
       startsAt: server.clock.iso(10 * MINUTE_MS),
     });
     await runner.uploadPoints(
@@ -57,7 +65,7 @@ describe('on two laps of 3 km', () => {
   const route = indexCourse(course);
   let runner;
   beforeEach(async () => {
-    runner = await createTrackedRunner(server, {
+    runner = await createRaceWithRunner({
       startsAt: server.clock.iso(-HOUR_MS),
     });
     await uploadRoute(runner.race, course);
@@ -161,7 +169,7 @@ describe('replacing the route mid-race', () => {
 
 test('tracking in a Paris night race across the end of daylight saving stops at 07:00 UTC', async () => {
   server.clock.set('2027-10-30T20:00:00Z');
-  const runner = await createTrackedRunner(server, {
+  const runner = await createRaceWithRunner({
     startsAt: '2027-10-30T22:00',
     endsAt: '2027-10-31T06:00',
     timeZone: 'Europe/Paris',

@@ -2,15 +2,20 @@ import {DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS} from '../../../core/clock';
 import {runSweep} from '../../support/runSweep';
 import {serverForFile} from '../../support/serverForFile';
 import {ok} from '../../support/testClient';
-import {createTrackedRunner} from './raceApi';
+import {addTrackedRunner, createStraightRace} from './raceApi';
 
 const server = serverForFile();
+let race;
 let runner;
 
+beforeAll(async () => {
+  race = await createStraightRace(server, {
+    startsAt: server.clock.iso(-3 * HOUR_MS),
+  });
+});
+
 beforeEach(async () => {
-  // Stays below the rate limit on sign-in codes.
-  server.clock.advance(HOUR_MS);
-  runner = await createTrackedRunner(server);
+  runner = await addTrackedRunner(race);
 });
 
 const advanceClock = async durationMs => {
@@ -47,7 +52,7 @@ describe('seq 2 of 3 dated six years ahead', () => {
 
   test('is stored with the time of receipt', async () => {
     const {items} = await ok(
-      runner.race.organiser.get(`/participants/${runner.phone.id}/points`),
+      race.organiser.get(`/participants/${runner.phone.id}/points`),
     );
     expect(items[1].ts).toBe(server.clock.iso());
   });
