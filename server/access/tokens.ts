@@ -5,7 +5,8 @@ export const newToken = (): string => randomBytes(32).toString('base64url');
 
 /** Only this is stored, so a copy of the database signs nobody in. */
 export const hashToken = (token: string): Buffer =>
-  hash('sha256', token, 'buffer');
+  // Buffer.from() uses the buffer pool, so this is faster than the 'buffer' encoding.
+  Buffer.from(hash('sha256', token), 'hex');
 
 export const bearerHash = (request: FastifyRequest): Buffer | null => {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '');

@@ -1,5 +1,6 @@
 import {Socket} from 'node:net';
 import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import type {PostgresPool} from 'kysely';
 import {Pool, TypeOverrides, types} from 'pg';
 import {MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {OfficeTables} from './officeTables';
@@ -47,7 +48,7 @@ export const openPool = (
 };
 
 /** Destroying it ends the pool. */
-export const openDatabase = (pool: Pool): Db =>
+export const openDatabase = (pool: PostgresPool): Db =>
   new Kysely<Tables>({
     dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],

@@ -94,6 +94,10 @@ export const answerError = (
   if (details.retryAfterS !== undefined) {
     reply.header('retry-after', details.retryAfterS);
   }
+  if (status === 413) {
+    // Fastify sets `Connection: close`, so a client still sending would get EPIPE instead of this response.
+    reply.removeHeader('connection');
+  }
   const body: ErrorBody = {error: code, message, problems: details.problems};
   reply
     .code(status)

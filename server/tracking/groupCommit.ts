@@ -1,6 +1,7 @@
 import {SECOND_MS} from '../../core/clock';
 import {isDatabaseAway} from '../db/failures';
 import {unavailable} from '../http/errors';
+import {inTurns} from '../inTurns';
 
 /** Each lane has its own queue and connections, so neither waits for the other. */
 export type LaneName = 'live' | 'backlog';
@@ -20,11 +21,12 @@ type QueueEntry<Upload, Answer> = {
 };
 
 export const GROUPS_PER_LANE = 3;
-/** These two bound the event loop time of one group, and with it the latency of an SOS. */
+/** An SOS takes a dozen event loop iterations to reach a console, so each must be short. */
+const RESPONSES_PER_ITERATION = {live: 20, backlog: 6};
 const MAX_GROUP_POINTS = 1000;
-const MAX_GROUP_UPLOADS = 150;
+const MAX_GROUP_UPLOADS = 200;
 /** While a group is in flight, a smaller one is not worth a transaction of its own. */
-const MIN_CONCURRENT_GROUP_UPLOADS = 48;
+const MIN_CONCURRENT_GROUP_UPLOADS = 110;
 export const MAX_WAITING_UPLOADS = 6000;
 /** By then the phone is about to give up and send it again. */
 const MAX_WAIT_MS = 10 * SECOND_MS;
@@ -57,7 +59,7 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
 ): ((upload: Upload) => Promise<Answer>) => {
   type Entry = QueueEntry<Upload, Answer>;
   type Lane = {
-    commit: Commit<Upload, Answer>;
+    name: LaneName;
     queue: Entry[];
     inFlightCount: number;
   };
@@ -68,15 +70,14 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
   };
 
   const lanes: Record<LaneName, Lane> = {
-    live: {commit: commitByLane.live, queue: [], inFlightCount: 0},
-    backlog: {commit: commitByLane.backlog, queue: [], inFlightCount: 0},
+    live: {name: 'live', queue: [], inFlightCount: 0},
+    backlog: {name: 'backlog', queue: [], inFlightCount: 0},
   };
   const pendingPhones = new Map<string, PendingPhone>();
   let isDispatchScheduled = false;
 
   const settleEntry = (entry: Entry, result: Answer | Error): void => {
     const phone = pendingPhones.get(entry.upload.phone)!;
-    phone.inFlightGroup = null;
     if (--phone.pendingCount === 0) {
       pendingPhones.delete(entry.upload.phone);
     }
@@ -115,8 +116,16 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
   const commitGroup = async (lane: Lane, group: Entry[]): Promise<void> => {
     lane.inFlightCount++;
     const uploads = group.map(entry => entry.upload);
-    const results = await commitOrBisect(lane.commit, uploads);
-    group.forEach((entry, index) => settleEntry(entry, results[index]));
+    const results = await commitOrBisect(commitByLane[lane.name], uploads);
+    for (const {phone} of uploads) {
+      pendingPhones.get(phone)!.inFlightGroup = null;
+    }
+    for await (const slice of inTurns(
+      [...group.entries()],
+      RESPONSES_PER_ITERATION[lane.name],
+    )) {
+      slice.forEach(([index, entry]) => settleEntry(entry, results[index]));
+    }
     lane.inFlightCount--;
     dispatchGroups();
   };

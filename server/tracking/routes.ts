@@ -1,5 +1,4 @@
 import {uploadAnswer, uploadRequest} from '../../core/api/points';
-import {checkUpload} from '../../core/rules/pipeline';
 import {findParticipantCaller, notJoined} from '../access/callers';
 import {tokenCheckedByHandler} from '../access/rules';
 import type {Feature} from '../context';
@@ -14,6 +13,8 @@ import type {UploadStore} from './uploadStore';
 
 /** A phone that has missed a minute of uploads is still live. */
 const LIVE_POINTS = 5;
+/** About ten times a full batch. It bounds the memory of the upload queue. */
+const MAX_UPLOAD_BYTES = 32 * 1024;
 
 export const trackingRoutes: Feature = async (app, context) => {
   const {settings, clock, db, uploadWorkerPath} = context;
@@ -44,23 +45,22 @@ export const trackingRoutes: Feature = async (app, context) => {
         body: uploadRequest,
         response: {200: uploadAnswer},
       },
+      bodyLimit: MAX_UPLOAD_BYTES,
       attachValidation: true,
       // The answer has the schema's type, and checking it again costs every upload.
       serializerCompiler: () => JSON.stringify,
     },
-    async ({body, tokenHash, validationError}) => {
+    async ({body, bodyJson, tokenHash, validationError}) => {
       if (validationError) {
         const isJoined = await findParticipantCaller(db, tokenHash);
         throw isJoined ? validationError : notJoined();
       }
-      const checked = checkUpload(body, clock.now());
-      const points = checked.fixes.length;
+      const points = body.items.length;
       return storeUpload({
         phone: tokenHash.toString('hex'),
-        lane: checked.latest || points > LIVE_POINTS ? 'backlog' : 'live',
+        lane: body.latest || points > LIVE_POINTS ? 'backlog' : 'live',
         points,
-        checked,
-        confirmedMessageIds: body.confirmedMessageIds,
+        bodyJson,
       });
     },
   );

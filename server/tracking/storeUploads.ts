@@ -1,9 +1,8 @@
 import {sql} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import type {AlertState} from '../../core/api/alerts';
-import type {UploadAnswer} from '../../core/api/points';
-import {applyUpload} from '../../core/rules/pipeline';
-import type {Upload} from '../../core/rules/pipeline';
+import type {UploadAnswer, UploadRequest} from '../../core/api/points';
+import {applyUpload, checkUpload} from '../../core/rules/pipeline';
 import type {Fix} from '../../core/rules/pointCheck';
 import {raceStatusOf} from '../../core/rules/raceStatus';
 import {nextDueAt} from '../../core/rules/transitions';
@@ -27,8 +26,8 @@ import {writeEffects} from './writeEffects';
 
 /** `phone` is the hash of the token, in hex. */
 export type PhoneUpload = Queued & {
-  checked: Upload;
-  confirmedMessageIds?: string[];
+  /** Valid against `uploadRequest`. Text is cheaper than objects to pass to a worker thread. */
+  bodyJson: string;
 };
 
 type Sender = LockedRunner & {
@@ -104,15 +103,17 @@ const writePoints = async (
   `.execute(trx.withoutPlugins());
 };
 
-/** Runs one upload through the rules, adds to `writes`, and gives the answer. */
-const takeUpload = (
-  {checked, confirmedMessageIds}: PhoneUpload,
+/** Runs one upload through the rules, adds to `writes`, and returns the response body. */
+const processUpload = (
+  {bodyJson}: PhoneUpload,
   sender: Sender,
   event: EventFacts,
   {now, serverTime}: {now: number; serverTime: string},
   writes: Writes,
 ): UploadAnswer => {
   const {id, eventId} = sender;
+  const body: UploadRequest = JSON.parse(bodyJson);
+  const checked = checkUpload(body, now);
   const earlier = writes.runners.get(id);
   let state = earlier?.state ?? runnerStateOf(sender.state);
   if (checked.fixes.length > 0 || checked.latest) {
@@ -140,7 +141,7 @@ const takeUpload = (
     ) {
       continue;
     }
-    if (confirmedMessageIds?.includes(message.forPhone.id)) {
+    if (body.confirmedMessageIds?.includes(message.forPhone.id)) {
       (sender.receivedMessageIds ??= []).push(message.id);
       writes.receipts.push({messageId: message.id, participantId: id});
     } else {
@@ -203,7 +204,7 @@ export const createUploadTransaction = (
         const event = events.get(sender.eventId)!;
         return event.closed
           ? eventClosed()
-          : takeUpload(upload, sender, event, time, writes);
+          : processUpload(upload, sender, event, time, writes);
       });
 
       const changes = [...writes.runners.values()];

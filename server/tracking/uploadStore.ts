@@ -2,6 +2,7 @@ import type {UploadAnswer} from '../../core/api/points';
 import {SECOND_MS} from '../../core/clock';
 import type {Clock} from '../../core/clock';
 import {openDatabase, openPool} from '../db/database';
+import {enablePreparedStatements} from '../db/preparedStatements';
 import {GROUPS_PER_LANE} from './groupCommit';
 import type {Commit} from './groupCommit';
 import {createRaceReader} from './races';
@@ -23,14 +24,13 @@ export const openUploadStore = (
   databaseUrl: string,
   clock: Clock,
 ): UploadStore => {
-  const db = openDatabase(
-    openPool(
-      databaseUrl,
-      GROUPS_PER_LANE,
-      DATABASE_TIMEOUT_MS,
-      PLANNER_OPTIONS,
-    ),
+  const pool = openPool(
+    databaseUrl,
+    GROUPS_PER_LANE,
+    DATABASE_TIMEOUT_MS,
+    PLANNER_OPTIONS,
   );
+  const db = openDatabase(enablePreparedStatements(pool));
   return {
     commitGroup: createUploadTransaction(db, clock, createRaceReader()),
     close: () => db.destroy(),
