@@ -24,25 +24,23 @@ const localTime = (event: RaceEvent, time: string | null): string | null =>
 
 const inWords = (state: string): string => state.replaceAll('_', ' ');
 
-const readField =
+const createParticipantPageReader =
   (db: Db, {eventId, role}: Assignment): Sheet<Participant>['readPage'] =>
   async (last, limit) => {
-    const page = pageOfField(db, eventId, {
-      afterId: Number(last?.id ?? 0),
-      limit,
-    });
-    return (await readParticipantRows(page)).map(row =>
+    const afterId = Number(last?.id ?? 0);
+    const page = pageOfField(db, eventId, {afterId, limit});
+    return (await readParticipantRows(page, afterId)).map(row =>
       toParticipant(row, role),
     );
   };
 
 export const codeSheet: SheetOf<Participant> = (db, viewer) => ({
-  readPage: readField(db, viewer),
+  readPage: createParticipantPageReader(db, viewer),
   columns: {Bib: row => row.bib, Name: row => row.name, Code: row => row.code},
 });
 
 export const rollCallSheet: SheetOf<Participant> = (db, viewer, event) => ({
-  readPage: readField(db, viewer),
+  readPage: createParticipantPageReader(db, viewer),
   columns: {
     Bib: row => row.bib,
     Name: row => row.name,

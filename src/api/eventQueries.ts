@@ -8,8 +8,10 @@ import {useStaffApi} from '../contexts/StaffApiContext';
 import {useStaffStore} from '../stores/staffStore';
 import {useStaffQuery} from './staffQueries';
 
-export const useEvents = (): UseQueryResult<List<StaffEvent>> =>
-  useStaffQuery('/events', {staleTime: 10_000});
+export const useEvents = (): UseQueryResult<List<StaffEvent>> => {
+  const isSignedIn = useStaffStore(({token}) => token !== null);
+  return useStaffQuery(isSignedIn ? '/events' : null, {staleTime: 10_000});
+};
 
 /** The event whose map, field and alerts are on screen. */
 export const useWatchedEvent = (): StaffEvent | undefined => {
