@@ -45,7 +45,7 @@ export const addTrackedRunner = async (race: Race) => {
       offsetM = 0,
     ): LocationPoint => ({
       seq,
-      ts: server.clock.iso(),
+      ts: race.server.clock.iso(),
       accuracyM: 8,
       ...besideRoute(straightRoute, distanceM, offsetM),
     }),

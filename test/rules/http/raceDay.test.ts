@@ -141,7 +141,7 @@ describe('replacing the route mid-race', () => {
   let runner;
   let previousRevision;
   beforeEach(async () => {
-    runner = await createTrackedRunner(server);
+    runner = await createRaceWithRunner();
     previousRevision = (await runner.uploadPoints([runner.buildPoint(1, 2000)]))
       .revision;
     await uploadRoute(runner.race, parallelCourse);
