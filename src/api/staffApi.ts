@@ -20,7 +20,7 @@ export const createStaffApi = (ports: AppPorts): AxiosInstance => {
     const authorization = getAuthorizationHeader();
     const usedCurrentToken =
       authorization !== null &&
-      error.config?.headers.getAuthorization() === authorization;
+      error.config?.headers.get('Authorization') === authorization;
     if (statusOf(error) === 401 && usedCurrentToken) {
       await forgetStaffSession(ports, 'expired');
     }
