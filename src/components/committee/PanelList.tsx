@@ -1,12 +1,13 @@
+import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
 
 // FlashList would keep the first row in place, and so hide a new SOS above it.
-const NEW_ROWS_SHOW = {disabled: true};
+const SCROLL_ANCHORING = {disabled: true};
 
 type PanelListProps<Item> = FlashListProps<Item> & {
   /** The list goes back to its top when this changes. */
@@ -15,9 +16,13 @@ type PanelListProps<Item> = FlashListProps<Item> & {
 
 const PanelList = <Item,>({
   topKey,
+  data,
   ...props
 }: PanelListProps<Item>): ReactElement => {
   const list = useRef<FlashListRef<Item>>(null);
+  // A browser gives a covered screen's rows zero height, so FlashList would mount all of them.
+  // A phone keeps its rows, and with them the scroll position.
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
   }, [topKey]);
@@ -28,8 +33,9 @@ const PanelList = <Item,>({
         ref={list}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NEW_ROWS_SHOW}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
+        data={isHidden ? [] : data}
         {...props}
       />
     </View>

@@ -22,21 +22,16 @@ const DIRECTIONS = [
   [0, 1],
   [1, 0],
   [-1, 0],
-  [0.8, -0.8],
-  [-0.8, -0.8],
-  [0.8, 0.8],
-  [-0.8, 0.8],
+  [0.9, -0.9],
+  [-0.9, -0.9],
+  [0.9, 0.9],
+  [-0.9, 0.9],
 ];
 /** In screen points, from a sign's position to the near edge of its text. */
 const TEXT_MARGIN = 10;
 const ARROW_SIZE = 16;
 const ROUTE_BOX_SIZE = 10;
 const MAX_BOXES_PER_ROUTE = 4000;
-/** Pins on the route would make these signs unreadable, and the map can do without some. */
-const MAX_ROUTE_OVERLAPS: Partial<Record<MapSign['kind'], number>> = {
-  place: 0,
-  kilometre: 1,
-};
 
 /** The whole-course button at the top right, and the scale bar at the bottom left. */
 const getControlBoxes = ({width, height}: Viewport): Box[] => [
@@ -94,7 +89,8 @@ export const rankSignPlacements = (
         ...placement,
         cost: countRouteOverlaps(placement.box),
       }))
-      .filter(({cost}) => cost <= (MAX_ROUTE_OVERLAPS[sign.kind] ?? Infinity))
+      // Pins would make a place name on the route unreadable, so it is omitted.
+      .filter(({cost}) => cost === 0 || sign.kind !== 'place')
       .sort((a, b) => a.cost - b.cost),
   );
 };
