@@ -3,6 +3,9 @@ import {defineConfig} from 'vite';
 export default defineConfig({
   root: import.meta.dirname,
   oxc: {jsx: {runtime: 'automatic', development: false}},
+  // Bundles React's production build. As an external, it would depend on NODE_ENV at run time.
+  ssr: {noExternal: ['react', 'react-dom']},
+  define: {'process.env.NODE_ENV': '"production"'},
   build: {
     ssr: true,
     target: 'node20',
