@@ -1,6 +1,8 @@
 import {sql} from 'kysely';
 import type {SosRequest} from '../../core/api/alerts';
 import type {RaceStatus} from '../../core/api/participants';
+import {metresBetween} from '../../core/geo';
+import type {LatLon} from '../../core/geo';
 import type {Outcome} from '../../core/rules/effects';
 import {highestSeqSeen, withoutPositions} from '../../core/rules/runnerState';
 import type {Race, RunnerState} from '../../core/rules/runnerState';
@@ -45,7 +47,7 @@ export type Tracking = {
   recordSosFix(
     trx: Db,
     participantId: number,
-    fix: SosRequest,
+    fix: SosFix,
   ): Promise<RunnerState>;
   /** Null undoes what staff set. */
   setRaceStatus(
@@ -68,11 +70,17 @@ export type Tracking = {
   erasePositions(trx: Db, eventId: number): Promise<void>;
 };
 
+type SosFix = SosRequest & LatLon & {positionAt: string};
 type Transition = (state: RunnerState, race: Race, now: number) => Outcome;
 type Circumstances = {staffId?: number; listeningSince?: number};
 
 /** About 15 ms of work, after which other requests get their turn. */
 export const RUNNERS_AT_ONCE = 500;
+
+/** An SOS often repeats the last uploaded fix. Applying it again would erase that fix's speed. */
+const isMarkerAtFix = ({position}: RunnerState, fix: SosFix): boolean =>
+  position?.at === Date.parse(fix.positionAt) &&
+  metresBetween(position, fix) < 1;
 
 const runnersWithState = async (
   trx: Db,
@@ -153,7 +161,9 @@ export const createTracking = ({
     resetDevice: (trx, id) => apply(trx, [id], applyDeviceReset),
     recordSosFix: async (trx, id, fix) => {
       const [change] = await applyToFew(trx, [id], (state, race, now) =>
-        applySosFix(state, race, now, fix),
+        isMarkerAtFix(state, fix)
+          ? {state, effects: []}
+          : applySosFix(state, race, now, fix),
       );
       return change.state;
     },

@@ -50,6 +50,12 @@ const getPushRecipientIds = (alertId: string) =>
 const countOperatorPushes = (alertId: string) =>
   getPushRecipientIds(alertId).filter(id => id === operator.userId).length;
 
+const waitForMarkerAt = ({lat, lon}: typeof POSITION) =>
+  waitUntil(async () => {
+    const participant = await ok(operator.get(`/participants/${runner.id}`));
+    expect(participant).toMatchObject({lastLat: lat, lastLon: lon});
+  });
+
 const takeSosMail = (staff: SignedIn) =>
   server.mailer.take(staff.email, new RegExp(`SOS from bib ${runner.bib}`));
 
@@ -76,11 +82,7 @@ describe('POST /alerts', () => {
 
   test("moves the runner's marker to the position of the SOS", async () => {
     await raiseSos(POSITION);
-    await waitUntil(async () =>
-      expect(
-        await ok(operator.get(`/participants/${runner.id}`)),
-      ).toMatchObject({lastLat: POSITION.lat, lastLon: POSITION.lon}),
-    );
+    await waitForMarkerAt(POSITION);
   });
 
   test('sets the distance along the route from the position of the SOS', async () => {
@@ -141,6 +143,13 @@ describe('a retry with the same clientId', () => {
       id,
       ...POSITION,
     });
+  });
+
+  test("moves the runner's marker to a newer position", async () => {
+    await raiseSos({clientId: 'first', lat: 45, lon: 6});
+    server.clock.advance(SECOND_MS);
+    await raiseSos({clientId: 'first', ...POSITION});
+    await waitForMarkerAt(POSITION);
   });
 
   test('sends no second push', async () => {
