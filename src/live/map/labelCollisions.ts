@@ -30,9 +30,19 @@ export const boxesOverlap = (a: Box, b: Box): boolean =>
   Math.abs(a.x - b.x) * 2 < a.width + b.width &&
   Math.abs(a.y - b.y) * 2 < a.height + b.height;
 
-/** The occupied boxes that a new label must not overlap. */
+/** The whole-course button at the top right, and the scale bar at the bottom left. */
+const getControlBoxes = ({width, height}: Viewport): Box[] => [
+  {x: width - 30, y: 30, width: 60, height: 60},
+  {x: 55, y: height - 15, width: 110, height: 30},
+];
+
+/** The boxes that a new label must not overlap, initially those of the map's controls. */
 export class CollisionIndex {
-  private readonly boxes: Box[] = [];
+  private readonly boxes: Box[];
+
+  constructor(viewport: Viewport) {
+    this.boxes = getControlBoxes(viewport);
+  }
 
   insertBox(box: Box): void {
     this.boxes.push(box);

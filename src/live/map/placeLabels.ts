@@ -34,7 +34,7 @@ export const getLabelBox = (
  * an SOS or of the selected pin is never removed.
  */
 export const placeLabels = (pins: MapPin[], viewport: Viewport): MapPin[] => {
-  const collisions = new CollisionIndex();
+  const collisions = new CollisionIndex(viewport);
   const candidates = new Set(
     pins.filter(pin => pin.label !== undefined).slice(0, MAX_LABEL_COUNT),
   );

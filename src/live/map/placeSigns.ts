@@ -33,12 +33,6 @@ const ARROW_SIZE = 16;
 const ROUTE_BOX_SIZE = 10;
 const MAX_BOXES_PER_ROUTE = 4000;
 
-/** The whole-course button at the top right, and the scale bar at the bottom left. */
-const getControlBoxes = ({width, height}: Viewport): Box[] => [
-  {x: width - 30, y: 30, width: 60, height: 60},
-  {x: 55, y: height - 15, width: 110, height: 30},
-];
-
 /** Approximates the visible parts of the route lines by small boxes. */
 const sampleRouteBoxes = (courses: CourseRoute[], viewport: Viewport): Box[] =>
   courses.flatMap(({index}) => {
@@ -105,8 +99,7 @@ export const placeSigns = (
   pins: MapPin[],
   viewport: Viewport,
 ): MapSign[] => {
-  const collisions = new CollisionIndex();
-  getControlBoxes(viewport).forEach(box => collisions.insertBox(box));
+  const collisions = new CollisionIndex(viewport);
   for (const pin of pins) {
     if (pin.label !== undefined && (pin.selected || isUrgent(pin.marker))) {
       collisions.insertBox(getPinBox(pin, viewport));

@@ -1,6 +1,6 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
 import type {Checkpoint, Passage} from '../../../../core/api/checkpoints';
 import type {List} from '../../../../core/api/common';
 import {SECOND_MS} from '../../../../core/clock';
@@ -34,7 +34,8 @@ export const useCheckpointLists = (
       subscribed: useIsFocused(),
     },
   );
-  const {data} = query;
+  // Deferred, so that responses that arrive together are indexed in separate tasks.
+  const data = useDeferredValue(query.data);
   const runnersById = useFieldStore(state => state.runnersById);
   const times = useMemo(
     () => data && buildPassageTimes(data, runnersById),
