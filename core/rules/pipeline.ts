@@ -156,6 +156,17 @@ const processFix = (turn: Turn, fix: Fix): Position => {
   return position;
 };
 
+/** An SOS overtakes queued points, which must not replace its newer position. */
+const restoreSosPosition = (
+  turn: Turn,
+  previous: Position | undefined,
+): void => {
+  const {position} = turn.state;
+  if (previous?.isSos && position && position.at < previous.at) {
+    previewPosition(turn, {...previous, seq: position.seq});
+  }
+};
+
 /** Duplicates and late points change nothing here. Storing them is the server's job. */
 export const applyUpload = (
   before: RunnerState,
@@ -181,4 +192,5 @@ export const applyUpload = (
       noteContact(turn, latest);
       previewPosition(turn, latest);
     }
+    restoreSosPosition(turn, before.position);
   });

@@ -48,6 +48,7 @@ export const toPosition = (
   accuracyM: fix.accuracyM,
   speedMs: fix.speedMs,
   battery: fix.battery,
+  isSos: fix.isSos,
   progressM: progress && progress.progressM,
   offsetM: progress && Math.round(progress.offsetM),
   othersM:

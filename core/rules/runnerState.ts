@@ -36,6 +36,8 @@ export type Position = Omit<Fix, 'accuracyM'> & {
   othersM?: number[];
   /** Beyond the threshold, and ahead of the points that the off-route test has seen. */
   unjudged?: true;
+  /** The fix came with an SOS, so `at` orders it among the points and `seq` does not. */
+  isSos?: true;
 };
 
 /** The alerts that tracking raises and resolves. An SOS is the server's own. */

@@ -90,6 +90,7 @@ export const applySosFix = (
       accuracyM: accuracyM ?? null,
       speedMs: null,
       battery: position?.battery ?? null,
+      isSos: true,
     });
   });
 

@@ -205,3 +205,40 @@ test.each`
     expect(markerOf(runner, hasSos)).toBe(expected);
   },
 );
+
+describe('after an SOS that overtook queued points', () => {
+  const race = buildRace(route);
+  const backlog = new Trajectory(route).followRoute(0, 4000).fixes.map(toFix);
+  const lastFix = backlog.at(-1);
+  const now = lastFix.at + 2 * MINUTE_MS;
+  const {lat, lon} = route.placeAt(4350);
+  const {state} = applySosFix(
+    applyStart(NEW_RUNNER, race, 0).state,
+    race,
+    now,
+    {lat, lon},
+  );
+  const uploadFixes = (fixes, latest = null) =>
+    applyUpload(state, race, now + MINUTE_MS, {fixes, latest}).state;
+
+  test('older fixes do not move the marker', () => {
+    expect(uploadFixes(backlog).position).toMatchObject({lat, lon, at: now});
+  });
+
+  test('an older latest does not move the marker', () => {
+    expect(uploadFixes([], lastFix).position).toMatchObject({lat, lon});
+  });
+
+  test('the seq of an older latest is recorded', () => {
+    expect(highestSeqSeen(uploadFixes([], lastFix))).toBe(lastFix.seq);
+  });
+
+  test('older fixes determine the lap of the marker', () => {
+    expect(uploadFixes(backlog).position.progressM).toBeCloseTo(4350, -2);
+  });
+
+  test('a newer fix moves the marker', () => {
+    const fix = {...lastFix, at: now + 1};
+    expect(uploadFixes([fix]).position).toMatchObject(fix);
+  });
+});
