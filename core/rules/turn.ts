@@ -1,13 +1,8 @@
-import {
-  advanceProgress,
-  transferProgress,
-  getCoverage,
-} from '../route/progress';
+import {getCoverage} from '../route/progress';
 import type {Outcome, StatusCause} from './effects';
 import {hasFinishedOnStop} from './finish';
-import {OFF_ROUTE_START} from './offRoute';
-import {matchFix, toPosition} from './position';
 import {afterFinish, raceStatusOf} from './raceStatus';
+import {applyRouteChange} from './routeChange';
 import {settleAlerts} from './runnerAlerts';
 import {highestSeqSeen} from './runnerState';
 import type {Race, RunnerState} from './runnerState';
@@ -33,37 +28,6 @@ const copyState = (
   dwell: state.dwell,
   alerts: state.alerts,
 });
-
-/** Notices a replaced route or a move to another course. */
-const followRoute = (turn: Turn): void => {
-  const {state, race, now} = turn;
-  const {route} = race;
-  const {position, track} = state;
-  if (state.routeId === route?.id) {
-    return;
-  }
-  state.routeId = route?.id;
-  if (!position) {
-    return;
-  }
-  state.track = route
-    ? (track
-        ? transferProgress(route.index, track)
-        : advanceProgress(route.index, null, position)
-      ).track
-    : undefined;
-  const progress = matchFix(turn, position);
-  state.position = toPosition(position, progress);
-  state.reroutedAt = undefined;
-  if (!progress) {
-    state.offRoute = OFF_ROUTE_START;
-  } else if (progress.offsetM <= race.offRouteThresholdM) {
-    state.offRoute = {status: 'on', streak: 0};
-  } else if (state.offRoute.status !== 'off') {
-    state.offRoute = OFF_ROUTE_START;
-    state.reroutedAt = now;
-  }
-};
 
 const settleStanding = ({state, race, now}: Turn): void => {
   const {standing, track} = state;
@@ -102,7 +66,7 @@ export const takeTurn = (
 ): Outcome => {
   const turn: Turn = {state: copyState(before), effects: [], race, now};
   const {state, effects} = turn;
-  followRoute(turn);
+  applyRouteChange(turn);
   settleStanding(turn);
   change(turn);
   settleStanding(turn);

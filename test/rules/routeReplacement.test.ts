@@ -93,3 +93,13 @@ test.each([
   );
   expect(state.position.progressM).toBeCloseTo(5500, -2);
 });
+
+test("an event's first route starts no grace period", () => {
+  const trajectory = new Trajectory(
+    straight,
+    shifted(ORIGIN, 1000, 120),
+  ).holdPosition(45);
+  expect(
+    listAudibleAlerts(replayWithReplacement(null, straight, 0, trajectory)),
+  ).toEqual(['off_route']);
+});
