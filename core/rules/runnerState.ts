@@ -54,6 +54,8 @@ export type RunnerState = {
   offRoute: OffRoute;
   /** When the last new point or START was received, by the server's clock. */
   heardAt?: number;
+  /** When `phone` last changed from `tracking`, by the server's clock. */
+  stoppedAt?: number;
   stale?: true;
   position?: Position;
   routeId?: string;

@@ -20,6 +20,7 @@ const copyState = (
   seq: state.seq,
   offRoute: state.offRoute,
   heardAt: state.heardAt,
+  stoppedAt: state.stoppedAt,
   stale: state.stale,
   position: state.position,
   routeId: state.routeId,
@@ -29,14 +30,28 @@ const copyState = (
   alerts: state.alerts,
 });
 
-const settleStanding = ({state, race, now}: Turn): void => {
+const hasTrackedSince = (
+  {phone, stoppedAt, position, seq}: RunnerState,
+  since: number,
+): boolean =>
+  phone === 'tracking' ||
+  (stoppedAt !== undefined && stoppedAt >= since) ||
+  (seq >= 0 && position !== undefined && position.at >= since);
+
+const recordPhoneChange = ({state, now}: Turn, before: RunnerState): void => {
+  if (before.phone === 'tracking' && state.phone !== 'tracking') {
+    state.stoppedAt = now;
+  }
+};
+
+const updateStanding = ({state, race, now}: Turn): void => {
   const {standing, track} = state;
   if (now < race.startsAt) {
-    // The start was put back, or the runner was moved to a later one.
+    // `startsAt` was postponed, or the runner was moved to a course that starts later.
     if (standing.started) {
       state.standing = {...standing, started: undefined};
     }
-  } else if (state.phone === 'tracking' && !standing.started) {
+  } else if (!standing.started && hasTrackedSince(state, race.startsAt)) {
     state.standing = {...standing, started: true};
   } else if (
     state.phone === 'stopped' &&
@@ -67,9 +82,10 @@ export const takeTurn = (
   const turn: Turn = {state: copyState(before), effects: [], race, now};
   const {state, effects} = turn;
   applyRouteChange(turn);
-  settleStanding(turn);
+  updateStanding(turn);
   change(turn);
-  settleStanding(turn);
+  recordPhoneChange(turn, before);
+  updateStanding(turn);
 
   const from = raceStatusOf(before.standing);
   const to = raceStatusOf(state.standing);

@@ -7,6 +7,7 @@ import {
   applyDeviceReset,
   applyEventClosed,
   applyJoin,
+  applySosFix,
   applyStaffStatus,
   applyStart,
   applyStop,
@@ -155,4 +156,38 @@ test('lastOnCourse returns the least advanced runner who is still out', () => {
     {raceStatus: 'on_course', fix: {progressM: 900}},
   ];
   expect(lastOnCourse(runners)).toBe(runners[2]);
+});
+
+describe('correcting a startsAt that was in the future', () => {
+  const postponedRace = {...race, startsAt: now + 10 * MINUTE_MS};
+
+  test.each([
+    ['mid-course', midCourse],
+    ['without a fix', applyStart(NEW_RUNNER, race, 0).state],
+  ])('restores on_course after STOP %s', (_, tracking) => {
+    const stopped = applyStop(tracking, race, now).state;
+    const {state} = applyTime(stopped, postponedRace, now);
+    expect(getRaceStatus(applyTime(state, race, now))).toBe('on_course');
+  });
+
+  test('sets on_course from points that arrived after STOP', () => {
+    const stopped = applyStop(NEW_RUNNER, postponedRace, 0).state;
+    const {state} = replayFixes(postponedRace, fixes, stopped);
+    expect(getRaceStatus(applyTime(state, race, now))).toBe('on_course');
+  });
+});
+
+test('STOP before a postponed startsAt is not_started', () => {
+  const postponedRace = {...race, startsAt: now + MINUTE_MS};
+  const {state} = applyStop(midCourse, postponedRace, now);
+  expect(
+    getRaceStatus(applyTime(state, postponedRace, postponedRace.startsAt)),
+  ).toBe('not_started');
+});
+
+test('an SOS without START is not_started', () => {
+  const {state} = applyJoin(NEW_RUNNER, race, now);
+  expect(getRaceStatus(applySosFix(state, race, now, route.start))).toBe(
+    'not_started',
+  );
 });
