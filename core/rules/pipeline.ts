@@ -10,7 +10,7 @@ import {isAccurate, nextOffRoute} from './offRoute';
 import {checkPoint} from './pointCheck';
 import type {Fix, Rejection} from './pointCheck';
 import {matchFix, toPosition, previewPosition} from './position';
-import {afterFinish, afterReaching} from './raceStatus';
+import {afterReaching, clearFinish, recordFinish} from './raceStatus';
 import {settleAlerts} from './runnerAlerts';
 import {highestSeqSeen} from './runnerState';
 import type {Position, Race, RunnerState} from './runnerState';
@@ -110,9 +110,10 @@ const applyProgress = (
     state.standing.finishedAt === undefined &&
     hasFinished(to, progressM, index.lengthM)
   ) {
-    state.standing = afterFinish(
+    state.standing = recordFinish(
       state.standing,
       timeAtTheLine(index, before, track),
+      index.lengthM,
     );
   }
 };
@@ -136,7 +137,7 @@ const discardWarmUp = ({state, race}: Turn, fix: Fix): void => {
   const progress = advanceProgress(race.route.index, null, track);
   if (progress.progressM <= START_LINE_M) {
     state.track = progress.track;
-    state.standing = {...state.standing, finishedAt: undefined};
+    state.standing = clearFinish(state.standing);
   }
 };
 

@@ -8,6 +8,8 @@ export type Standing = {
   started?: true;
   withdrawing?: true;
   finishedAt?: number;
+  /** The length of the route on which `finishedAt` was detected. */
+  finishedM?: number;
   byStaff?: {status: RaceStatus; at: number; fromM?: number};
 };
 
@@ -33,14 +35,22 @@ export const finishedAtOf = (standing: Standing): number | null =>
     ? (standing.finishedAt ?? standing.byStaff?.at ?? null)
     : null;
 
-/** A finish ends "still out" even where staff had set that, but never overrules their other words. */
-export const afterFinish = (
+/** Replaces a `byStaff` status only if that is a still-out status. */
+export const recordFinish = (
   standing: Standing,
   finishedAt: number,
+  finishedM: number,
 ): Standing => ({
   started: true,
   finishedAt,
+  finishedM,
   byStaff: isStillOut(raceStatusOf(standing)) ? undefined : standing.byStaff,
+});
+
+export const clearFinish = (standing: Standing): Standing => ({
+  ...standing,
+  finishedAt: undefined,
+  finishedM: undefined,
 });
 
 /** Puts someone marked as a non-starter back on course once they move along it. */

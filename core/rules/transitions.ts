@@ -3,7 +3,8 @@ import type {RaceStatus} from '../api/participants';
 import type {Outcome} from './effects';
 import {OFF_ROUTE_START} from './offRoute';
 import {isNullIsland, trueTime} from './pointCheck';
-import {previewPosition} from './position';
+import {matchFix, previewPosition, toPosition} from './position';
+import {clearFinish} from './raceStatus';
 import {highestSeqSeen} from './runnerState';
 import type {Race, RunnerState} from './runnerState';
 import {staleAt} from './staleness';
@@ -106,6 +107,22 @@ export const applyStaffStatus = (
       ...state.standing,
       byStaff: status ? {status, at: now} : undefined,
     };
+  });
+
+/** Staff moved the runner to the course of `race`, where a previously detected finish does not apply. */
+export const applyCourseChange = (
+  before: RunnerState,
+  race: Race,
+  now: number,
+): Outcome =>
+  takeTurn(before, race, now, 'tracking', turn => {
+    const {state} = turn;
+    state.standing = clearFinish(state.standing);
+    // `matchFix` reports the full route length for a finisher in the finish area.
+    state.position &&= toPosition(
+      state.position,
+      matchFix(turn, state.position),
+    );
   });
 
 /** Ends tracking and its alerts. It counts nobody home. */

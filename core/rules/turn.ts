@@ -1,7 +1,7 @@
 import {getCoverage} from '../route/progress';
 import type {Outcome, StatusCause} from './effects';
 import {hasFinishedOnStop} from './finish';
-import {afterFinish, raceStatusOf} from './raceStatus';
+import {raceStatusOf, recordFinish} from './raceStatus';
 import {applyRouteChange} from './routeChange';
 import {settleAlerts} from './runnerAlerts';
 import {highestSeqSeen} from './runnerState';
@@ -66,7 +66,11 @@ const updateStanding = ({state, race, now}: Turn): void => {
       state.offRoute.status === 'on' &&
       hasFinishedOnStop(coverage, race.route.index.lengthM)
     ) {
-      state.standing = afterFinish(standing, track.at);
+      state.standing = recordFinish(
+        standing,
+        track.at,
+        race.route.index.lengthM,
+      );
     }
   }
 };

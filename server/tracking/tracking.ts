@@ -7,6 +7,7 @@ import type {Outcome} from '../../core/rules/effects';
 import {highestSeqSeen, withoutPositions} from '../../core/rules/runnerState';
 import type {Race, RunnerState} from '../../core/rules/runnerState';
 import {
+  applyCourseChange,
   applyDeviceReset,
   applyEventClosed,
   applyJoin,
@@ -171,9 +172,7 @@ export const createTracking = ({
       apply(trx, [id], (...facts) => applyStaffStatus(...facts, status), {
         staffId,
       }),
-    // Silence is left to the sweeper, which knows whether the server was listening.
-    followCourse: (trx, ids) =>
-      apply(trx, ids, (state, race, now) => applyTime(state, race, now, now)),
+    followCourse: (trx, ids) => apply(trx, ids, applyCourseChange),
     passTime: (trx, ids, listeningSince) =>
       apply(trx, ids, (...facts) => applyTime(...facts, listeningSince), {
         listeningSince,

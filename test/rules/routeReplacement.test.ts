@@ -1,5 +1,9 @@
 import {shifted} from '../../core/geo';
-import {applyTime} from '../../core/rules/transitions';
+import {
+  applyCourseChange,
+  applyStop,
+  applyTime,
+} from '../../core/rules/transitions';
 import {
   indexCourse,
   lappedCourse,
@@ -102,4 +106,74 @@ test("an event's first route starts no grace period", () => {
   expect(
     listAudibleAlerts(replayWithReplacement(null, straight, 0, trajectory)),
   ).toEqual(['off_route']);
+});
+
+describe('a detected finish', () => {
+  const extended = buildRoute([0, 0], [20_000, 0]);
+  const replayFinish = () =>
+    replayFixes(
+      buildRace(straight),
+      new Trajectory(straight).followRoute(0, 8000).holdPosition(30).fixes,
+    ).state;
+
+  test('is cleared by a move to another course', () => {
+    const state = replayFinish();
+    expect(
+      getRaceStatus(
+        applyCourseChange(
+          state,
+          buildReplacedRace(extended),
+          state.position.at,
+        ),
+      ),
+    ).toBe('on_course');
+  });
+
+  test.each([8100, 8600])(
+    'is cleared at %d m of a route that was extended',
+    distanceM => {
+      const trajectory = new Trajectory(extended)
+        .followRoute(0, 12_000)
+        .holdPosition(660);
+      expect(
+        listAudibleAlerts(
+          replayWithReplacement(straight, extended, distanceM / 3, trajectory),
+        ),
+      ).toEqual(['not_moving']);
+    },
+  );
+
+  test('is cleared on the second lap when laps are added', () => {
+    const oneLap = indexCourse(lappedCourse({lengthM: 4000, laps: 1}));
+    const threeLaps = indexCourse(lappedCourse({lengthM: 12_000, laps: 3}));
+    const trajectory = new Trajectory(threeLaps).followRoute(0, 6500);
+    expect(
+      getRaceStatus(replayWithReplacement(oneLap, threeLaps, 2000, trajectory)),
+    ).toBe('on_course');
+  });
+
+  test('is kept on an extended route after STOP at the previous finish', () => {
+    const finished = replayFinish();
+    const now = finished.position.at;
+    const {state} = applyStop(finished, buildRace(straight), now);
+    expect(
+      getRaceStatus(applyTime(state, buildReplacedRace(extended), now)),
+    ).toBe('finished');
+  });
+
+  test.each([
+    ['at the finish', straight.finish],
+    ['back along the route', straight.placeAt(6500)],
+    ['away from the route', shifted(straight.finish, 0, 1500)],
+  ])('is kept on a corrected route for a runner %s', (_, position) => {
+    const trajectory = new Trajectory(straight)
+      .followRoute(0, 8000)
+      .moveStraightTo(position)
+      .holdPosition(1200);
+    expect(
+      getRaceStatus(
+        replayWithReplacement(straight, diverted, 3600, trajectory),
+      ),
+    ).toBe('finished');
+  });
 });
