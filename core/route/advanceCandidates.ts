@@ -142,7 +142,7 @@ const getUnmatchedCost = (
 /** Keeps `parent` at its position while the runner is on a detour. */
 const holdCandidate = (
   parent: Candidate,
-  {displacementM, expectedM}: Movement,
+  {displacementM, expectedM, maxCoveredM}: Movement,
   cost: number,
 ): CandidateUpdate => ({
   candidate: {
@@ -151,7 +151,10 @@ const holdCandidate = (
     model: MANOEUVRING,
     unmatchedM:
       parent.unmatchedM +
-      Math.max(1, Math.min(displacementM, 2 * expectedM || Infinity)),
+      Math.max(
+        1,
+        Math.min(displacementM, 2 * expectedM || Infinity, maxCoveredM),
+      ),
   },
   parent,
   projection: null,

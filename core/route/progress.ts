@@ -25,7 +25,12 @@ import type {Projection, RouteIndex, RouteMatch} from './routeIndex';
 export type TimedPosition = LatLon & {at: number};
 
 /** The matcher's state between fixes: the last fix, and the candidates sorted by cost. */
-export type Track = TimedPosition & {pace: Pace; candidates: StoredCandidate[]};
+export type Track = TimedPosition & {
+  pace: Pace;
+  candidates: StoredCandidate[];
+  /** STOP was received after this fix. */
+  isStopped?: true;
+};
 
 export type Progress = {
   track: Track;
@@ -173,7 +178,7 @@ export const advanceProgress = (
     return progress;
   }
 
-  const movement = measureMovement(track, fix);
+  const movement = measureMovement(route, track, fix);
   const [best] = parents;
   const isAtStart =
     best.progressM <= START_LINE_M &&

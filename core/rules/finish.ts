@@ -6,7 +6,6 @@ import type {RouteIndex} from '../route/routeIndex';
 const FINISH_TOLERANCE_M = 25;
 /** The arch is seldom just where the GPX file ends, and STOP says that the runner is done. */
 const STOP_FINISH_TOLERANCE_M = 100;
-export const FINISH_AREA_M = 500;
 
 /** What honest runners lose to cut corners and to a line drawn by hand. */
 const allowanceM = (lengthM: number): number =>

@@ -1,7 +1,7 @@
 import {metresBetween} from '../geo';
+import {FINISH_AREA_M} from '../route/movement';
 import {advanceProgress} from '../route/progress';
 import type {Progress, TimedPosition} from '../route/progress';
-import {FINISH_AREA_M} from './finish';
 import {raceStatusOf} from './raceStatus';
 import type {Position} from './runnerState';
 import type {Turn} from './turn';

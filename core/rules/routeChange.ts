@@ -1,6 +1,6 @@
+import {FINISH_AREA_M} from '../route/movement';
 import {advanceProgress, transferProgress} from '../route/progress';
 import type {Progress} from '../route/progress';
-import {FINISH_AREA_M} from './finish';
 import {OFF_ROUTE_START} from './offRoute';
 import {matchFix, toPosition} from './position';
 import {clearFinish} from './raceStatus';

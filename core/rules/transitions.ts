@@ -46,6 +46,7 @@ export const applyStop = (
   takeTurn(before, race, now, 'participant', ({state}) => {
     state.phone = 'stopped';
     state.stale = undefined;
+    state.track &&= {...state.track, isStopped: true};
     if (withdrawing !== undefined) {
       state.standing = {
         ...state.standing,

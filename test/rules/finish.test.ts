@@ -227,3 +227,93 @@ describe.each([
     expect(getRaceStatus(outcome)).toBe('on_course');
   });
 });
+
+test('a short cut that needs 1.6 times the usual pace during a blackout is not a finish', () => {
+  const trajectory = new Trajectory(outAndBack)
+    .followRoute(0, 1850)
+    .jumpTo(outAndBack.placeAt(4150), 480)
+    .followRoute(4150, 6000);
+  expect(getRaceStatus(replayAndStop(outAndBack, trajectory))).toBe(
+    'on_course',
+  );
+});
+
+describe.each(Object.entries({pointToPoint, loop, outAndBack}))(
+  'a gap between fixes on %s',
+  (_, route) => {
+    test.each([
+      [2000, 15],
+      [2500, 25],
+      [2500, 120],
+      [5400, 25],
+    ])(
+      'from %d m to the finish %d minutes later is not a finish',
+      (fromM, durationMin) => {
+        const trajectory = new Trajectory(route)
+          .followRoute(0, fromM)
+          .jumpTo(route.finish, 60 * durationMin)
+          .holdPosition(120);
+        expect(getRaceStatus(replayAndStop(route, trajectory))).toBe(
+          'on_course',
+        );
+      },
+    );
+
+    test.each([
+      ['on the route', route.placeAt(5200)],
+      ['off the route', besideRoute(route, 5200, 200)],
+    ])(
+      'of 25 minutes and half the course that ends %s is not a finish',
+      (_name, position) => {
+        const trajectory = new Trajectory(route)
+          .followRoute(0, 2200)
+          .jumpTo(position, 1500)
+          .moveStraightTo(route.placeAt(5200))
+          .followRoute(5200, 6000);
+        expect(getRaceStatus(replayAndStop(route, trajectory))).toBe(
+          'on_course',
+        );
+      },
+    );
+
+    test('from STOP to START at the finish 8 minutes later is not a finish', () => {
+      const race = buildRace(route);
+      const stopped = replayAndStop(
+        route,
+        new Trajectory(route).followRoute(0, 4500),
+      ).state;
+      const startAt = stopped.position.at + 480 * SECOND_MS;
+      const {fixes} = new Trajectory(route, route.finish, {
+        startAt,
+      }).holdPosition(120);
+      const {state} = applyStart(stopped, race, startAt);
+      expect(getRaceStatus(replayFixes(race, fixes, state))).toBe('on_course');
+    });
+
+    test.each([500, 2300, 4560])(
+      'of 8 minutes at the usual pace from %d m allows a finish',
+      fromM =>
+        assertWithNoise(options => {
+          const trajectory = new Trajectory(route, route.start, options)
+            .followRoute(0, fromM)
+            .jumpTo(route.placeAt(fromM + 1440), 480)
+            .followRoute(fromM + 1440, 6000);
+          expect(getRaceStatus(replayAndStop(route, trajectory))).toBe(
+            'finished',
+          );
+        }),
+    );
+
+    test.each([60, 120])('of %d s throughout allows a finish', intervalS =>
+      assertWithNoise(options => {
+        const fixes = new Trajectory(route, route.start, options)
+          .followRoute(0, 6000)
+          .holdPosition(240)
+          .fixes.filter(({at}) => at % (intervalS * SECOND_MS) === 0);
+        expect(getRaceStatus(replayTrajectory(route, {fixes}))).toBe(
+          'finished',
+        );
+      }),
+    );
+  },
+);
