@@ -7,13 +7,16 @@ const MIN_SAMPLE_M = 150;
 const MAX_STATIONARY_S = 75;
 /** The longest interval between the fixes of a working phone. A longer one may contain a stop. */
 export const MAX_FIX_INTERVAL_S = 135;
-/** The observation time needed before the runner's mean speed is used to detect a vehicle. */
+/** Within this observation time, a low mean speed may be a cyclist's in a congested start. */
 const MIN_BASELINE_S = 300;
 
 const MAX_RUNNING_SPEED_MS = 8;
+const FAST_CYCLING_SPEED_MS = 13;
 const MAX_CYCLING_SPEED_MS = 28;
 /** A speed above this multiple of the runner's mean speed indicates a vehicle. */
 const VEHICLE_SPEED_RATIO = 2.5;
+/** A sample above this multiple of the recent speed may include the beginning of a lift. */
+const ACCELERATION_RATIO = 1.5;
 const DESCENT_GRADE = -0.03;
 
 /** The state of the speed estimator. It is a tuple because it is serialised with every upload. */
@@ -43,6 +46,18 @@ export const getRecentSpeedMs = ([speedMs, sampleM, sampleS]: Pace): number =>
     : 0);
 
 export const getVehicleDistanceM = (pace: Pace): number => pace[6];
+
+/** The speed on level ground above which this runner is in a vehicle. */
+export const getVehicleThresholdMs = (pace: Pace): number => {
+  const [, , , , baselineM, baselineS] = pace;
+  if (baselineS === 0) {
+    return MAX_CYCLING_SPEED_MS;
+  }
+  return Math.max(
+    baselineS < MIN_BASELINE_S ? FAST_CYCLING_SPEED_MS : MAX_RUNNING_SPEED_MS,
+    (VEHICLE_SPEED_RATIO * baselineM) / baselineS,
+  );
+};
 
 const isDescent = (route: RouteIndex, fromM: number, toM: number): boolean => {
   const fromElevationM = route.placeAt(fromM).ele;
@@ -108,22 +123,19 @@ export const updatePace = (
   const sampleSpeedMs = Math.abs(sampleM) / sampleS;
   const isContinuous = step.durationS <= MAX_FIX_INTERVAL_S;
   const nextSpeedMs = smoothSpeedMs(speedMs, sampleSpeedMs, isContinuous);
-  const maxSpeedMs =
-    baselineS < MIN_BASELINE_S
-      ? Infinity
-      : Math.max(
-          MAX_RUNNING_SPEED_MS,
-          (VEHICLE_SPEED_RATIO * baselineM) / baselineS,
-        );
   const isVehicle =
     sampleM > 0 &&
     (sampleSpeedMs > MAX_CYCLING_SPEED_MS ||
-      (sampleSpeedMs > maxSpeedMs &&
+      (sampleSpeedMs > getVehicleThresholdMs(pace) &&
         !isDescent(route, step.toM - sampleM, step.toM)));
   if (isVehicle) {
     return [nextSpeedMs, 0, 0, 0, baselineM, baselineS, vehicleM + sampleM];
   }
-  if (!isContinuous) {
+  const mayInflateBaseline =
+    baselineS > 0 &&
+    baselineS < MIN_BASELINE_S &&
+    sampleSpeedMs > ACCELERATION_RATIO * speedMs;
+  if (!isContinuous || mayInflateBaseline) {
     return [nextSpeedMs, 0, 0, 0, baselineM, baselineS, vehicleM];
   }
   return [

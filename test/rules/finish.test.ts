@@ -317,3 +317,23 @@ describe.each(Object.entries({pointToPoint, loop, outAndBack}))(
     );
   },
 );
+
+test('a lift at 50 km/h after 300 m on foot is not a finish', () =>
+  assertWithNoise(options => {
+    const trajectory = new Trajectory(loop, loop.start, options)
+      .followRoute(0, 300, 2.5)
+      .followRoute(300, 6000, CAR_SPEED_MS);
+    expect(getRaceStatus(replayAndStop(loop, trajectory))).toBe('on_course');
+  }));
+
+test.each([0, 300])(
+  'cycling at 40 km/h after a standstill and %d m on foot is a finish',
+  walkedM =>
+    assertWithNoise(options => {
+      const trajectory = new Trajectory(loop, loop.start, options)
+        .holdPosition(300)
+        .followRoute(0, walkedM, 1.5)
+        .followRoute(walkedM, 6000, CYCLING_SPEED_MS);
+      expect(getRaceStatus(replayAndStop(loop, trajectory))).toBe('finished');
+    }),
+);
