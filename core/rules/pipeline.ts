@@ -14,6 +14,7 @@ import {afterReaching, clearFinish, recordFinish} from './raceStatus';
 import {settleAlerts} from './runnerAlerts';
 import {highestSeqSeen} from './runnerState';
 import type {Position, Race, RunnerState} from './runnerState';
+import {updateStartArea} from './startArea';
 import {takeTurn} from './turn';
 import type {Turn} from './turn';
 
@@ -150,6 +151,7 @@ const processFix = (turn: Turn, fix: Fix): Position => {
   moveMarker(turn, position);
   if (progress && isAccurate(fix.accuracyM)) {
     testOffRoute(turn, fix, progress);
+    updateStartArea(turn, position);
     applyProgress(turn, progress);
   }
   trackDwell(turn, fix);

@@ -1,26 +1,15 @@
 import {MINUTE_MS} from '../clock';
-import {metresBetween} from '../geo';
-import {START_AREA_M, START_LINE_M} from '../route/firstCandidates';
 import {alertPlaceOf} from './effects';
 import {isNotMoving} from './notMoving';
 import {isStillOut, raceStatusOf} from './raceStatus';
 import type {Position, RuleAlertType} from './runnerState';
+import {hasLeftStart, isWaitingInPen} from './startArea';
 import type {Turn} from './turn';
 
 /** Time to get from a stretch that was taken out of the route on to the new one. */
 const REROUTE_GRACE_MS = 15 * MINUTE_MS;
 
 const TYPES: RuleAlertType[] = ['stale', 'off_route', 'not_moving'];
-
-const hasLeftStart = ({state, race}: Turn, position: Position): boolean => {
-  if (!race.route || position.progressM === null) {
-    return !state.dwell?.isInitial;
-  }
-  return (
-    position.progressM > START_LINE_M ||
-    metresBetween(position, race.route.index.start) > START_AREA_M
-  );
-};
 
 const applies = (
   type: RuleAlertType,
@@ -48,16 +37,14 @@ const applies = (
   }
 };
 
-/** Off the route for a reason that the committee knows: a start pen, or a route just replaced. */
-const isExcused = (
-  {state, race, now}: Turn,
-  position: Position | undefined,
-): boolean =>
-  (state.reroutedAt !== undefined &&
-    now < state.reroutedAt + REROUTE_GRACE_MS) ||
-  (!!race.route &&
-    position?.progressM === 0 &&
-    metresBetween(position, race.route.index.start) <= START_AREA_M);
+/** Whether the runner is expected to be off the route: in a start pen, or after a route replacement. */
+const isInGracePeriod = (turn: Turn): boolean => {
+  const {reroutedAt} = turn.state;
+  return (
+    isWaitingInPen(turn) ||
+    (reroutedAt !== undefined && turn.now < reroutedAt + REROUTE_GRACE_MS)
+  );
+};
 
 /**
  * Brings the runner's alerts into line with their state. `isHistory` says that newer
@@ -77,7 +64,7 @@ export const settleAlerts = (
     if (applies(type, turn, position, isOut)) {
       const mustWait =
         (isHistory && type !== 'stale') ||
-        (type === 'off_route' && isExcused(turn, position));
+        (type === 'off_route' && isInGracePeriod(turn));
       level =
         isOut && (was === 'sounding' || !mustWait) ? 'sounding' : 'silent';
     }

@@ -61,6 +61,10 @@ export type RunnerState = {
   routeId?: string;
   /** When the route changed under the runner, until they are seen on the new one. */
   reroutedAt?: number;
+  /** The distance from the start within which a runner has queued since before `startsAt`. */
+  penRadiusM?: number;
+  /** The runner has been outside the start area since `startsAt`. */
+  hasDeparted?: true;
   track?: Track;
   dwell?: Dwell;
   alerts?: Partial<Record<RuleAlertType, 'silent' | 'sounding'>>;

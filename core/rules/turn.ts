@@ -25,6 +25,8 @@ const copyState = (
   position: state.position,
   routeId: state.routeId,
   reroutedAt: state.reroutedAt,
+  penRadiusM: state.penRadiusM,
+  hasDeparted: state.hasDeparted,
   track: state.track,
   dwell: state.dwell,
   alerts: state.alerts,

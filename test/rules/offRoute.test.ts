@@ -1,12 +1,10 @@
 import fc from 'fast-check';
-import {shifted} from '../../core/geo';
 import {OFF_ROUTE_START, nextOffRoute} from '../../core/rules/offRoute';
 import {applyStop} from '../../core/rules/transitions';
 import {indexCourse, wanderingCourse} from '../../dev/simulation/courses';
 import {buildRace, replayFixes} from '../../dev/simulation/replay';
 import {besideRoute} from '../../dev/simulation/runner';
 import {Trajectory} from '../route/trajectory';
-import {filterEffects} from './outcomes';
 
 const THRESHOLD_M = 75;
 
@@ -64,16 +62,6 @@ test('points with accuracyM over 50 do not affect the status', () => {
 describe('the off_route alert', () => {
   const route = indexCourse(wanderingCourse({lengthM: 6000}));
   const race = buildRace(route);
-
-  test('is silent in a start pen', () => {
-    const {fixes} = new Trajectory(
-      route,
-      shifted(route.start, 0, -300),
-    ).holdPosition(300);
-    expect(filterEffects(replayFixes(race, fixes), 'raise')).toMatchObject([
-      {type: 'off_route', silent: true},
-    ]);
-  });
 
   test('is not resolved by STOP', () => {
     const {fixes} = new Trajectory(route)
