@@ -10,7 +10,8 @@ import {isAccurate, nextOffRoute} from './offRoute';
 import {checkPoint} from './pointCheck';
 import type {Fix, Rejection} from './pointCheck';
 import {matchFix, toPosition, previewPosition} from './position';
-import {afterReaching, clearFinish, recordFinish} from './raceStatus';
+import {clearFinish, recordFinish} from './raceStatus';
+import {detectReentryByPosition, detectReentryByProgress} from './reentry';
 import {settleAlerts} from './runnerAlerts';
 import {highestSeqSeen} from './runnerState';
 import type {Position, Race, RunnerState} from './runnerState';
@@ -87,7 +88,7 @@ const testOffRoute = (
   }
 };
 
-/** Records checkpoint passages, a non-starter's movement and the finish. */
+/** Records checkpoint passages, a return to the course and the finish. */
 const applyProgress = (
   {state, effects, race, now}: Turn,
   {track, progressM}: Progress,
@@ -102,9 +103,11 @@ const applyProgress = (
   for (const passage of findPassages(race.checkpoints, from, to)) {
     effects.push({kind: 'passage', ...passage});
   }
-  state.standing = afterReaching(
-    afterReaching(state.standing, from.reachedM),
-    to.reachedM,
+  state.standing = detectReentryByProgress(
+    state.standing,
+    from,
+    to,
+    track.pace,
   );
   const {index} = race.route;
   if (
@@ -152,6 +155,7 @@ const processFix = (turn: Turn, fix: Fix): Position => {
   if (progress && isAccurate(fix.accuracyM)) {
     testOffRoute(turn, fix, progress);
     updateStartArea(turn, position);
+    detectReentryByPosition(turn, progress);
     applyProgress(turn, progress);
   }
   trackDwell(turn, fix);

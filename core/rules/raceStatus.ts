@@ -1,8 +1,5 @@
 import type {RaceStatus} from '../api/participants';
 
-/** A non-starter who gets this far along the course is racing after all. */
-const BACK_ON_COURSE_M = 200;
-
 /** The facts behind a race status. What staff set lies over the rest, so it can be undone. */
 export type Standing = {
   started?: true;
@@ -10,7 +7,14 @@ export type Standing = {
   finishedAt?: number;
   /** The length of the route on which `finishedAt` was detected. */
   finishedM?: number;
-  byStaff?: {status: RaceStatus; at: number; fromM?: number};
+  byStaff?: {
+    status: RaceStatus;
+    at: number;
+    /** The route distance from which a return to the course is measured. */
+    fromM?: number;
+    /** Tracking began after `at`. */
+    hasRestarted?: true;
+  };
 };
 
 export const raceStatusOf = (standing: Standing): RaceStatus => {
@@ -52,23 +56,3 @@ export const clearFinish = (standing: Standing): Standing => ({
   finishedAt: undefined,
   finishedM: undefined,
 });
-
-/** Puts someone marked as a non-starter back on course once they move along it. */
-export const afterReaching = (
-  standing: Standing,
-  reachedM: number,
-): Standing => {
-  const {byStaff} = standing;
-  if (
-    byStaff?.status !== 'did_not_start' &&
-    byStaff?.status !== 'not_started'
-  ) {
-    return standing;
-  }
-  const fromM = Math.min(byStaff.fromM ?? reachedM, reachedM);
-  return {
-    ...standing,
-    byStaff:
-      reachedM - fromM < BACK_ON_COURSE_M ? {...byStaff, fromM} : undefined,
-  };
-};

@@ -41,8 +41,17 @@ const hasTrackedSince = (
   (seq >= 0 && position !== undefined && position.at >= since);
 
 const recordPhoneChange = ({state, now}: Turn, before: RunnerState): void => {
-  if (before.phone === 'tracking' && state.phone !== 'tracking') {
+  const {phone, standing} = state;
+  if (phone === before.phone) {
+    return;
+  }
+  if (before.phone === 'tracking') {
     state.stoppedAt = now;
+  } else if (phone === 'tracking' && standing.byStaff) {
+    state.standing = {
+      ...standing,
+      byStaff: {...standing.byStaff, hasRestarted: true},
+    };
   }
 };
 
