@@ -13,15 +13,18 @@ export type AlertPlace = {
 
 export type StatusCause = 'tracking' | 'participant' | 'staff';
 
+type NewAlert = {
+  type: RuleAlertType;
+  silent: boolean;
+  place: AlertPlace | null;
+};
+
 /** What the server must store beside the new state, in this order. */
 export type Effect =
   /** Opens an alert, or raises the unresolved one of this type again. */
-  | {
-      kind: 'raise';
-      type: RuleAlertType;
-      silent: boolean;
-      place: AlertPlace | null;
-    }
+  | ({kind: 'raise'} & NewAlert)
+  /** Opens an alert only if none of this type is unresolved. */
+  | ({kind: 'renew'} & NewAlert)
   /** These two do nothing when staff have resolved the alert already. */
   | {kind: 'silence'; type: RuleAlertType}
   | {kind: 'resolve'; type: RuleAlertType}

@@ -68,6 +68,10 @@ export type RunnerState = {
   track?: Track;
   dwell?: Dwell;
   alerts?: Partial<Record<RuleAlertType, 'silent' | 'sounding'>>;
+  /** The distance from the route at which the `off_route` alert is renewed. */
+  renewalOffsetM?: number;
+  /** The dwell duration at which the `not_moving` alert is renewed. */
+  renewalDwellMs?: number;
 };
 
 export const NEW_RUNNER: RunnerState = {

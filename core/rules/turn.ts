@@ -1,4 +1,5 @@
 import {getCoverage} from '../route/progress';
+import {renewAlerts} from './alertRenewal';
 import type {Outcome, StatusCause} from './effects';
 import {hasFinishedOnStop} from './finish';
 import {raceStatusOf, recordFinish} from './raceStatus';
@@ -30,6 +31,8 @@ const copyState = (
   track: state.track,
   dwell: state.dwell,
   alerts: state.alerts,
+  renewalOffsetM: state.renewalOffsetM,
+  renewalDwellMs: state.renewalDwellMs,
 });
 
 const hasTrackedSince = (
@@ -108,5 +111,6 @@ export const takeTurn = (
     effects.push({kind: 'status', from, to, cause});
   }
   settleAlerts(turn, state.position, highestSeqSeen(state) > state.seq);
+  renewAlerts(turn);
   return {state, effects};
 };

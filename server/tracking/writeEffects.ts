@@ -1,4 +1,5 @@
 import {sql} from 'kysely';
+import type {RawBuilder} from 'kysely';
 import type {AlertType} from '../../core/api/alerts';
 import type {Effect} from '../../core/rules/effects';
 import {RAISE_AGAIN} from '../alerts/raiseAgain';
@@ -29,10 +30,11 @@ const alertEntry = (
   text: alertLogText(type, happening),
 });
 
-const raise = async (
+const insertAlerts = async (
   trx: Db,
   at: Date,
-  effects: Owned<'raise'>[],
+  effects: Owned<'raise' | 'renew'>[],
+  onConflict: RawBuilder<unknown>,
 ): Promise<NewLogEntry[]> => {
   if (effects.length === 0) {
     return [];
@@ -59,7 +61,7 @@ const raise = async (
       event_id, participant_id, type, silent,
       lat, lon, accuracy_m, position_at, progress_m, pace_ms
     )
-    ${RAISE_AGAIN}
+    ${onConflict}
     returning event_id, participant_id, type, silent
   `.execute(trx);
   return rows.map(row =>
@@ -116,7 +118,13 @@ const writeAlerts = async (
     });
     entries.push(
       ...cleared.map(alert => alertEntry(alert, 'cleared')),
-      ...(await raise(trx, at, ofKind(round, 'raise'))),
+      ...(await insertAlerts(trx, at, ofKind(round, 'raise'), RAISE_AGAIN)),
+      ...(await insertAlerts(
+        trx,
+        at,
+        ofKind(round, 'renew'),
+        sql`on conflict do nothing`,
+      )),
     );
   }
   return entries;

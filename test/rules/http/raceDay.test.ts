@@ -167,6 +167,26 @@ describe('replacing the route mid-race', () => {
   });
 });
 
+test.each([
+  ['resolved', 'open'],
+  ['acknowledged', 'acknowledged'],
+])(
+  'after an off_route alert is %s, moving 600 m further off leaves an %s alert',
+  async (state, expected) => {
+    const runner = await createRaceWithRunner();
+    await runner.uploadPoints(
+      [1, 2, 3].map(seq => runner.buildPoint(seq, 2000 + seq, 300)),
+    );
+    const [{id}] = await runner.getAlerts();
+    await ok(runner.race.organiser.patch(`/alerts/${id}`, {state}));
+    await runner.uploadPoints([runner.buildPoint(4, 2000, 900)]);
+    const alerts = await runner.getAlerts();
+    expect(alerts.filter(alert => alert.state !== 'resolved')).toMatchObject([
+      {type: 'off_route', state: expected, silent: false},
+    ]);
+  },
+);
+
 test('tracking in a Paris night race across the end of daylight saving stops at 07:00 UTC', async () => {
   server.clock.set('2027-10-30T20:00:00Z');
   const runner = await createRaceWithRunner({
