@@ -49,3 +49,20 @@ export const alertPlaceOf = (
         paceMs: (state.track && getRecentSpeedMs(state.track.pace)) || null,
       }
     : null;
+
+/** With a greater offset or GPS error, a distance along the route would mislead rescuers. */
+const MAX_SOS_ERROR_M = 100;
+
+/** The last known position for an SOS alert. `progressM` is null unless it alone locates the runner. */
+export const getSosLocation = (state: RunnerState): AlertPlace | null => {
+  const {position} = state;
+  if (!position) {
+    return null;
+  }
+  const errorM = Math.max(position.offsetM ?? 0, position.accuracyM ?? 0);
+  const isReliable = errorM <= MAX_SOS_ERROR_M && !position.othersM;
+  return alertPlaceOf(
+    state,
+    isReliable ? position : {...position, progressM: null},
+  );
+};

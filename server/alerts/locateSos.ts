@@ -1,5 +1,5 @@
 import type {Alert} from '../../core/api/alerts';
-import {alertPlaceOf} from '../../core/rules/effects';
+import {getSosLocation} from '../../core/rules/effects';
 import type {Context} from '../context';
 
 /**
@@ -16,7 +16,7 @@ export const locateSos = async (
   }
   await db.transaction().execute(async trx => {
     const fix = {lat, lon, accuracyM: accuracyM ?? undefined, positionAt};
-    const marker = alertPlaceOf(
+    const marker = getSosLocation(
       await tracking.recordSosFix(trx, Number(participantId), fix),
     );
     if (!marker) {

@@ -1,6 +1,6 @@
 import type {SosRequest} from '../../core/api/alerts';
 import {metresBetween} from '../../core/geo';
-import {alertPlaceOf} from '../../core/rules/effects';
+import {getSosLocation} from '../../core/rules/effects';
 import {isNullIsland, trueTime} from '../../core/rules/pointCheck';
 import type {RunnerState} from '../../core/rules/runnerState';
 import type {Tables} from '../db/database';
@@ -26,7 +26,7 @@ export const sosPlace = (
   previous: StoredPlace | undefined,
   now: number,
 ): StoredPlace => {
-  const last = alertPlaceOf(runner);
+  const last = getSosLocation(runner);
   if (lat !== undefined && lon !== undefined && !isNullIsland(lat, lon)) {
     const isNearLast =
       last && metresBetween(last, {lat, lon}) <= SAME_STRETCH_M;

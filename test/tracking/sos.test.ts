@@ -1,6 +1,7 @@
 import {SECOND_MS} from '../../core/clock';
 import {indexCourse, wanderingCourse} from '../../dev/simulation/courses';
 import {toGpx} from '../../dev/simulation/gpx';
+import {besideRoute} from '../../dev/simulation/runner';
 import {addStaff, createRace, joinRunner} from '../support/builders';
 import type {JoinedRunner, Race, SignedIn} from '../support/builders';
 import {runWithRunnersLocked, waitForBlockedQuery} from '../support/rowLocks';
@@ -91,6 +92,27 @@ describe('POST /alerts', () => {
       const [{progressM}] = await getUnresolvedAlerts();
       expect(progressM).toBeCloseTo(3000, -1);
     });
+  });
+
+  test.each([
+    ['1.7 km off the route', 1700, 5],
+    ['with accuracyM 2000', 0, 2000],
+  ])(
+    'sets no distance along the route for a position %s',
+    async (_, offsetM, accuracyM) => {
+      const position = besideRoute(indexCourse(COURSE), 3000, offsetM);
+      await raiseSos({...position, accuracyM});
+      await waitForMarkerAt(position);
+      expect(await getUnresolvedAlerts()).toMatchObject([{progressM: null}]);
+    },
+  );
+
+  test('copies no distance along the route from a last point that is off the route', async () => {
+    const {lat, lon} = besideRoute(indexCourse(COURSE), 3000, 1700);
+    await ok(
+      runner.post('/points', {items: [buildPoint(race, 1, {lat, lon})]}),
+    );
+    expect(await raiseSos()).toMatchObject({progressM: null});
   });
 
   test("succeeds while the same phone's upload is blocked", async () => {
