@@ -65,6 +65,9 @@ export const createRace = async (
   return {server, organiser, event};
 };
 
+export const closeEvent = ({organiser, event}: Race): Promise<StaffEvent> =>
+  ok(organiser.patch(`/events/${event.id}`, {status: 'closed'}));
+
 export const addStaff = async (
   {server, organiser, event}: Race,
   role: StaffRole = 'operator',

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, tones} from '../../theme';
 import type {ToneName} from '../../theme';
@@ -12,6 +12,7 @@ type NoticeStripProps = {
   icon: IconName;
   text: string;
   onDismiss?(): void;
+  children?: ReactNode;
 };
 
 const NoticeStrip = ({
@@ -19,6 +20,7 @@ const NoticeStrip = ({
   icon,
   text,
   onDismiss,
+  children,
 }: NoticeStripProps): ReactElement => {
   const {ink, tint} = tones[tone];
   return (
@@ -32,6 +34,7 @@ const NoticeStrip = ({
         style={styles.words}>
         {text}
       </AppText>
+      {children}
       {onDismiss && <Button kind="link" label="Got it" onPress={onDismiss} />}
     </View>
   );

@@ -6,6 +6,7 @@ import {useWatchedEvent} from '../../api/eventQueries';
 import {usePorts} from '../../contexts/PortsContext';
 import {useFieldStore} from '../../live/fieldStore';
 import {useNoticeStore} from '../../live/noticeStore';
+import LiveEventNotices from './LiveEventNotices';
 import NoticeStrip from './NoticeStrip';
 import SosBanner from './SosBanner';
 import {useWide} from '../useWide';
@@ -26,6 +27,7 @@ const Notices = (): ReactElement => {
   return (
     <View role="region" aria-label="Alarms and notices">
       <SosBanner />
+      <LiveEventNotices />
       {event && status === 'lost' && (
         <NoticeStrip
           tone="danger"

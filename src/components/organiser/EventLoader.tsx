@@ -45,7 +45,8 @@ const EventLoader = ({
   }
   return (
     <Page title="Events">
-      {events.isSuccess && !events.isFetching ? (
+      {events.isSuccess &&
+      (events.isFetchedAfterMount || !events.isFetching) ? (
         <EmptyState icon="lock" {...describeDenial(event)}>
           <Button
             label="See your events"

@@ -5,9 +5,12 @@ import {usePorts} from '../../../contexts/PortsContext';
 import {useStaffStore, watchEvent} from '../../../stores/staffStore';
 import Button from '../../Button';
 
-type WatchButtonProps = {event: StaffEvent};
+type WatchButtonProps = {event: StaffEvent; kind?: 'secondary' | 'link'};
 
-const WatchButton = ({event}: WatchButtonProps): ReactElement => {
+const WatchButton = ({
+  event,
+  kind = 'secondary',
+}: WatchButtonProps): ReactElement => {
   const ports = usePorts();
   const navigation = useNavigation();
   const watched = useStaffStore(state => state.eventId === event.id);
@@ -19,7 +22,7 @@ const WatchButton = ({event}: WatchButtonProps): ReactElement => {
 
   return (
     <Button
-      kind="secondary"
+      kind={kind}
       icon={watched ? 'map' : 'eye'}
       label={watched ? 'Open the map' : 'Watch'}
       spokenLabel={watched ? undefined : `Watch ${event.name}`}
