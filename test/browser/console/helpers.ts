@@ -40,6 +40,7 @@ export const addTrackedRunner = async (
     detailPath: `/console/participants/${client.id}`,
     coordinates: coordinatesText(besideRoute(route, progressM, 0)),
     uploadPoint,
+    stopTracking: () => ok(client.patch('/me', {state: 'stopped'})),
     sendSos: () => ok(client.post('/alerts', {clientId: randomUUID()})),
   };
 };

@@ -11,6 +11,7 @@ import {
   getHeading,
   getSosBanner,
   getStateCount,
+  TOM,
   ZOE,
 } from './helpers';
 
@@ -151,4 +152,35 @@ test('an SOS raised again during the confirmation is not resolved', async ({
   ).toContainText('again');
   const {alerts} = await ok(race.organiser.get(`/participants/${zoe.id}`));
   expect(alerts).toMatchObject([{state: 'open'}]);
+});
+
+test('the copy button for rescuers is in a laptop’s viewport for a stopped runner’s SOS', async ({
+  consolePage: page,
+}) => {
+  await zoe.stopTracking();
+  await zoe.sendSos();
+
+  await getSosBanner(page).click();
+
+  await expect(
+    getVisibleText(page, 'Stopped tracking mid-course'),
+  ).toBeVisible();
+  await expect(getButton(page, 'Copy text for rescuers')).toBeInViewport({
+    ratio: 1,
+  });
+});
+
+test('a new SOS card precedes older cards in DOM order', async ({
+  race,
+  consolePage: page,
+  passTime,
+}) => {
+  const tom = await addTrackedRunner(race, TOM);
+  await tom.sendSos();
+  await expect(getAlertCard(page, /^SOS:/)).toBeVisible();
+  await passTime(SECOND_MS);
+
+  await zoe.sendSos();
+
+  await expect(getAlertCard(page, /^SOS:/)).toContainText([ZOE.name, TOM.name]);
 });

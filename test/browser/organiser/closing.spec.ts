@@ -1,14 +1,10 @@
 import {readFile} from 'node:fs/promises';
 import {expect} from '@playwright/test';
-import {addEntrant, startRunner} from '../../support/builders';
-import type {Race} from '../../support/builders';
+import {addEntrant, closeEvent, startRunner} from '../../support/builders';
 import {ok} from '../../support/testClient';
 import {submitDialog} from '../support/actions';
 import {getButton, getDialog, getVisibleText} from '../support/locators';
 import {test} from './fixtures';
-
-const closeEvent = ({organiser, event}: Race) =>
-  ok(organiser.patch(`/events/${event.id}`, {status: 'closed'}));
 
 test('closing first lists each unresolved SOS and each participant still out', async ({
   race,
@@ -59,4 +55,24 @@ test('erasing a closed event deletes its emergency contacts', async ({
   expect(await ok(race.organiser.get(`/participants/${id}`))).toMatchObject({
     emergencyContact: '',
   });
+});
+
+test('the console labels an erased event’s position and contact as erased', async ({
+  race,
+  openConsole,
+}) => {
+  const {organiser, event} = race;
+  const {id} = await startRunner(race, {bib: '7', name: 'Ines Costa'});
+  await closeEvent(race);
+  await ok(organiser.post(`/events/${event.id}/erase`));
+
+  const page = await openConsole({
+    staff: organiser,
+    path: `/console/participants/${id}`,
+  });
+
+  await expect(getButton(page, /^7 Ines Costa/)).toContainText(
+    'Position erased',
+  );
+  await expect(getVisibleText(page, /^Erased$/)).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {Fragment, useMemo, useState} from 'react';
 import type {ReactElement} from 'react';
 import type {StaffEvent} from '../../../../core/api/events';
 import {unansweredSos} from '../../../live/alertBoard';
@@ -33,6 +33,9 @@ const EMPTY_STATES = {
   },
 } as const;
 
+/** Bounds the rows in the list's header, which is not virtualised. */
+const MAX_HEADER_ROW_COUNT = 20;
+
 type OpenAlertsProps = {event: StaffEvent; tab: 'urgent' | 'stale'};
 
 /** Always for every course: no filter hides an alert. */
@@ -44,10 +47,15 @@ const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
     [board, tab, event, expanded],
   );
 
-  if (!board) {
+  if (!board || !rows) {
     return <Loading what="alerts" />;
   }
   const staleSummary = tab === 'urgent' ? summariseStaleAlerts(board) : null;
+  // FlashList keeps its cells in mount order, which screen readers and Tab follow.
+  // The SOS rows, which lead `rows`, go in its header so that they are reached first.
+  const headerRows = rows
+    .slice(0, MAX_HEADER_ROW_COUNT)
+    .filter(row => row.kind === 'alert' && row.alert.type === 'sos');
 
   const renderRow = (row: AlertRow): ReactElement => {
     switch (row.kind) {
@@ -88,7 +96,14 @@ const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
       )}
       <PanelList
         topKey={unansweredSos(board)[0]?.raisedAt}
-        data={rows}
+        ListHeaderComponent={
+          <>
+            {headerRows.map(row => (
+              <Fragment key={row.key}>{renderRow(row)}</Fragment>
+            ))}
+          </>
+        }
+        data={rows.slice(headerRows.length)}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
         renderItem={({item}) => renderRow(item)}

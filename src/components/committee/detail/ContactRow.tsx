@@ -11,6 +11,7 @@ type ContactRowProps = {
   title: string;
   callLabel: string;
   contact: string;
+  isErased?: boolean;
 };
 
 const ContactRow = ({
@@ -18,6 +19,7 @@ const ContactRow = ({
   title,
   callLabel,
   contact,
+  isErased,
 }: ContactRowProps): ReactElement => {
   const {openLink} = usePorts();
   const number = numberToDial(contact);
@@ -25,7 +27,7 @@ const ContactRow = ({
   return (
     <InfoRow
       icon={icon}
-      text={contact || 'None given'}
+      text={contact || (isErased ? 'Erased' : 'None given')}
       detail={
         call.isError
           ? 'This device cannot call. Dial the number on a phone.'

@@ -49,13 +49,6 @@ const ParticipantFacts = ({
       {alerts?.map(alert => (
         <PersonAlert key={alert.id} alert={alert} now={now} />
       ))}
-      {runner && stoppedMidCourse.includes(runner) && (
-        <Callout
-          tone="warn"
-          title="Stopped tracking mid-course"
-          detail="They count as still out until you set their race status."
-        />
-      )}
       <Whereabouts event={event} person={person} runner={runner} now={now} />
       {person.phone !== '' && (
         <ContactRow
@@ -70,6 +63,7 @@ const ParticipantFacts = ({
         title="Emergency contact"
         callLabel="Call the emergency contact"
         contact={person.emergencyContact}
+        isErased={event.erasedAt !== null}
       />
       {readiness && problems.length > 0 && (
         <InfoRow
@@ -77,6 +71,13 @@ const ParticipantFacts = ({
           iconColor={tones.warn.ink}
           text={joinFacts(...problems.map(({label}) => label))}
           detail={`As their phone reported ${agoText(now - Date.parse(readiness.reportedAt))}`}
+        />
+      )}
+      {runner && stoppedMidCourse.includes(runner) && (
+        <Callout
+          tone="warn"
+          title="Stopped tracking mid-course"
+          detail="They count as still out until you set their race status."
         />
       )}
       <RaceStatusCard person={person} />

@@ -16,6 +16,7 @@ import Cluster from '../../Cluster';
 import InfoRow from '../../InfoRow';
 import {useWide} from '../../useWide';
 import CopyButton from './CopyButton';
+import FixTiles from './FixTiles';
 import PositionFacts from './PositionFacts';
 import TrailMap from './TrailMap';
 
@@ -75,6 +76,7 @@ const Whereabouts = ({
         label="Copy text for rescuers"
         text={rescueText(person, event, now)}
       />
+      {position && <FixTiles person={person} />}
       {position && (
         <Cluster>
           <Button

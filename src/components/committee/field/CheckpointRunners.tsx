@@ -40,7 +40,9 @@ const CheckpointRunners = ({
       passedAt === undefined
         ? undefined
         : `Passed ${eventTimeText(event, passedAt, 'EEE HH:mm')}`;
-    return <ParticipantRow runner={runner} now={now} note={note} />;
+    return (
+      <ParticipantRow event={event} runner={runner} now={now} note={note} />
+    );
   };
 
   return (

@@ -116,6 +116,7 @@ const ParticipantList = ({
         keyExtractor={runner => runner.id}
         renderItem={({item}) => (
           <ParticipantRow
+            event={event}
             runner={item}
             now={now}
             selected={item.id === selectedId}

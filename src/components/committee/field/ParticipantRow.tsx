@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import type {StaffEvent} from '../../../../core/api/events';
 import {agoText, routeKmText} from '../../../../core/format';
 import type {Runner} from '../../../live/field';
 import {lowBattery, stoppedMidCourse} from '../../../live/filters';
@@ -9,6 +10,7 @@ import StateChips from '../StateChips';
 import {useOpenParticipant} from '../useOpenParticipant';
 
 type ParticipantRowProps = {
+  event: StaffEvent;
   runner: Runner;
   now: number;
   selected?: boolean;
@@ -16,7 +18,15 @@ type ParticipantRowProps = {
   note?: string;
 };
 
+const describeMissingFix = (event: StaffEvent, runner: Runner): string => {
+  if (runner.state === 'registered') {
+    return 'No phone joined';
+  }
+  return event.erasedAt ? 'Position erased' : 'No position yet';
+};
+
 const ParticipantRow = ({
+  event,
   runner,
   now,
   selected,
@@ -24,8 +34,6 @@ const ParticipantRow = ({
 }: ParticipantRowProps): ReactElement => {
   const openParticipant = useOpenParticipant();
   const {fix, raceStatus} = runner;
-  const unseen =
-    runner.state === 'registered' ? 'No phone joined' : 'No position yet';
   return (
     <BibRow
       bib={runner.bib}
@@ -37,7 +45,7 @@ const ParticipantRow = ({
           fix &&
           fix.progressM !== null &&
           routeKmText(fix.progressM),
-        fix ? agoText(now - fix.at) : unseen,
+        fix ? agoText(now - fix.at) : describeMissingFix(event, runner),
       )}
       selected={selected}
       onPress={() => openParticipant(runner.id)}>

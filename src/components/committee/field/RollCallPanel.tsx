@@ -66,7 +66,7 @@ const RollCallPanel = ({event}: RollCallPanelProps): ReactElement => {
         title={event.courses.length > 1 ? name : 'Along the course'}>
         <FieldProfile index={shown.index} runners={out} last={last} />
         {last && <AppText variant="label">Last runner on course</AppText>}
-        {last && <ParticipantRow runner={last} now={now} />}
+        {last && <ParticipantRow event={event} runner={last} now={now} />}
       </Card>
     );
   };
