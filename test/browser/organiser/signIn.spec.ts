@@ -84,3 +84,30 @@ test('an operator whose only assignment is removed sees "Ask an organiser for ac
     getVisibleText(page, 'Ask an organiser for access'),
   ).toBeVisible();
 });
+
+test('parsing error responses causes no Content-Security-Policy violation', async ({
+  openConsole,
+}) => {
+  const page = await openConsole();
+  const blockedUris = await page.evaluateHandle(() => {
+    const uris: string[] = [];
+    document.addEventListener('securitypolicyviolation', ({blockedURI}) =>
+      uris.push(blockedURI),
+    );
+    return uris;
+  });
+  await getTextField(page, 'E-mail address').fill(ORGANISER);
+  await getButton(page, 'Sign in').click();
+
+  // Zod compiles a schema on its third parse.
+  for (const incorrectCode of ['1', '2', '3']) {
+    await getTextField(page, 'Sign-in code').fill(incorrectCode);
+    await Promise.all([
+      page.waitForResponse('/auth/session'),
+      getButton(page, 'Sign in').click(),
+    ]);
+    await expect(page.getByRole('alert')).toContainText('code');
+  }
+
+  expect(await blockedUris.jsonValue()).toEqual([]);
+});
