@@ -51,14 +51,26 @@ const getMaxCoveredM = (
   );
 };
 
-/** Runners who drop out also travel to the finish, so reappearing there is no evidence of covering the route. */
-const getInterruptionLimitM = (
+/** An upper bound on `maxCoveredM` for a gap in which the runner may have left the course. */
+const getCoverageLimitM = (
   route: RouteIndex,
+  track: Track,
   fix: TimedPosition,
-): number =>
-  metresBetween(fix, route.finish) <= FINISH_AREA_M
-    ? 0
-    : MAX_INTERRUPTION_FRACTION * route.lengthM;
+  durationS: number,
+): number => {
+  if (durationS <= MAX_FIX_INTERVAL_S) {
+    return Infinity;
+  }
+  const isInterruption = track.isStopped || durationS > MAX_SHORT_BLACKOUT_S;
+  // Runners who drop out also travel to the finish, so reappearing there is no evidence of covering the route.
+  if (
+    (isInterruption || getRecentSpeedMs(track.pace) === 0) &&
+    metresBetween(fix, route.finish) <= FINISH_AREA_M
+  ) {
+    return 0;
+  }
+  return isInterruption ? MAX_INTERRUPTION_FRACTION * route.lengthM : Infinity;
+};
 
 export const measureMovement = (
   route: RouteIndex,
@@ -68,15 +80,13 @@ export const measureMovement = (
   const displacementM = metresBetween(track, fix);
   const durationS = Math.max(0, fix.at - track.at) / SECOND_MS;
   const speedMs = getRecentSpeedMs(track.pace);
-  const isInterruption =
-    durationS > (track.isStopped ? MAX_FIX_INTERVAL_S : MAX_SHORT_BLACKOUT_S);
   return {
     displacementM,
     durationS,
     expectedM: speedMs * durationS,
     maxCoveredM: Math.min(
       getMaxCoveredM(displacementM, durationS, speedMs || DEFAULT_SPEED_MS),
-      isInterruption ? getInterruptionLimitM(route, fix) : Infinity,
+      getCoverageLimitM(route, track, fix, durationS),
     ),
   };
 };

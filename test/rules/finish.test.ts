@@ -337,3 +337,14 @@ test.each([0, 300])(
       expect(getRaceStatus(replayAndStop(loop, trajectory))).toBe('finished');
     }),
 );
+
+test.each(Object.entries({pointToPoint, loop}))(
+  'a blackout from before the speed is known to the finish of %s is not a finish',
+  (_, route) => {
+    const trajectory = new Trajectory(route)
+      .followRoute(0, 135)
+      .jumpTo(route.finish, 540)
+      .holdPosition(60);
+    expect(getRaceStatus(replayAndStop(route, trajectory))).toBe('on_course');
+  },
+);
