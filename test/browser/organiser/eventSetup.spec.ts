@@ -71,7 +71,6 @@ test('opening another event does not change the watched event', async ({
     staff: race.organiser,
     viewport: SCREENS.phone,
   });
-  await getButton(page, /^Ridge Trail/).click();
 
   await getTab(page, 'Events').click();
   await getButton(page, /^Autumn Ultra/).click();
