@@ -1,10 +1,10 @@
-import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef} from 'react';
 import type {ReactElement} from 'react';
-import {Platform, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
+import {useVisibleListData} from '../useVisibleListData';
 
 // FlashList would keep the first row in place, and so hide a new SOS above it.
 const SCROLL_ANCHORING = {disabled: true};
@@ -20,9 +20,7 @@ const PanelList = <Item,>({
   ...props
 }: PanelListProps<Item>): ReactElement => {
   const list = useRef<FlashListRef<Item>>(null);
-  // A browser gives a covered screen's rows zero height, so FlashList would mount all of them.
-  // A phone keeps its rows, and with them the scroll position.
-  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  const visibleData = useVisibleListData(data);
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
   }, [topKey]);
@@ -35,7 +33,7 @@ const PanelList = <Item,>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
-        data={isHidden ? [] : data}
+        data={visibleData}
         {...props}
       />
     </View>

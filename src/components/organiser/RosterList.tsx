@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useDeferredValue, useMemo, useRef, useState} from 'react';
@@ -9,6 +8,7 @@ import {searchPeople} from '../../live/search';
 import {space} from '../../theme';
 import AppText from '../AppText';
 import TextField from '../TextField';
+import {useVisibleListData} from '../useVisibleListData';
 import {useWide} from '../useWide';
 
 type RosterListProps = {
@@ -26,7 +26,6 @@ const RosterList = ({
   panel,
 }: RosterListProps): ReactElement => {
   const wide = useWide();
-  const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<RosterEntry>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
@@ -34,6 +33,7 @@ const RosterList = ({
     () => searchPeople(people, deferredQuery),
     [people, deferredQuery],
   );
+  const visibleMatches = useVisibleListData(matches);
 
   const handleQueryChange = (text: string): void => {
     setQuery(text);
@@ -57,8 +57,7 @@ const RosterList = ({
         {wide && <View style={styles.above}>{searchField}</View>}
         <FlashList
           ref={listRef}
-          // In a covered screen each row measures 0 high, so FlashList would render all of them.
-          data={isFocused ? matches : []}
+          data={visibleMatches}
           keyExtractor={({id}) => id}
           renderItem={({item}) => renderPerson(item)}
           keyboardShouldPersistTaps="handled"
