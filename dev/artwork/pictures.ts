@@ -4,7 +4,7 @@ import type {Marker} from '../../core/api/participants';
 import {markerShapes} from '../../src/live/map/markerShapes';
 import {colors, markerTones, MIN_TARGET, tones} from '../../src/theme';
 
-export type Picture = {path: string; svg: string; pixels: number};
+type Picture = {path: string; svg: string; pixels: number};
 
 const svgOf = (viewBox: string, content: string): string =>
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">${content}</svg>`;

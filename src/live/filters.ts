@@ -4,7 +4,7 @@ import {isLowBattery} from '../../core/rules/battery';
 import {isStillOut} from '../../core/rules/raceStatus';
 import {hasStoppedMidCourse} from '../../core/rules/rollCall';
 import type {Runner} from './field';
-import {isStaleOffRoute} from './map/thinCrowd';
+import {isStaleOffRoute} from './map/buildPins';
 import {markerWords, raceStatusWords} from './words';
 
 export type FieldFilter = {label: string; includes(runner: Runner): boolean};

@@ -9,7 +9,7 @@ export type LiveEvent = {
 
 export type FeedStatus = 'connecting' | 'live' | 'polling' | 'lost' | 'refused';
 
-export type StreamRequest = {
+type StreamRequest = {
   lastEventId: string | undefined;
   onText(text: string): void;
   /** With the HTTP status, or 0 when there was no answer. */
@@ -22,7 +22,7 @@ export interface FeedSource {
   snapshot(): Promise<LiveEvents['snapshot']>;
 }
 
-export interface FeedListener {
+interface FeedListener {
   onEvents(events: LiveEvent[]): void;
   onStatus(status: FeedStatus): void;
 }

@@ -1,6 +1,6 @@
 import type {Marker} from '../../core/api/participants';
 import type {Runner} from './field';
-import {URGENCY} from './map/thinCrowd';
+import {URGENCY} from './map/buildPins';
 
 /** The runners in one of a course's equal stretches, and the most urgent among them. */
 type Stretch = {at: number; count: number; marker: Marker; progressM: number};

@@ -4,7 +4,7 @@ import type {Marker} from '../../core/api/participants';
 import {everyone} from './filters';
 import type {FieldFilter} from './filters';
 
-export type FieldTab = 'list' | 'rollCall' | 'checkpoints';
+type FieldTab = 'list' | 'rollCall' | 'checkpoints';
 export type AlertsTab = 'urgent' | 'stale' | 'resolved' | 'log' | 'messages';
 
 /** What the operator chose to look at. One panel may set it for another. */

@@ -25,8 +25,11 @@ type KeepAlive = Duty & {
 const raceDeadline = ({entry}: Session): number =>
   trackingEndsAt(entry.window.endsAt) + FLUSH_TIMEOUT_MS;
 
-/** Until when the app has work to do in a pocket, or null if it has none. */
-const neededUntil = (state: TrackerState, now: number): number | null => {
+/** When the background service may stop, or null if it is not needed at `now`. */
+const getServiceDeadline = (
+  state: TrackerState,
+  now: number,
+): number | null => {
   const {session} = state;
   if (!session) {
     return null;
@@ -76,7 +79,7 @@ export const createKeepAlive = (engine: Engine): KeepAlive => {
 
   const nextJob = (): Job | null => {
     const state = store.getState();
-    const until = neededUntil(state, clock.now());
+    const until = getServiceDeadline(state, clock.now());
     if (until === null) {
       return runsUntil === null ? null : stopService;
     }

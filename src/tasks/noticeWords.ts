@@ -13,7 +13,7 @@ import {
 } from './trackerState';
 import type {TrackerState} from './trackerState';
 
-export type Words = Omit<Notice, 'id'>;
+type Words = Omit<Notice, 'id'>;
 
 export const DEAD_APP_NOTICE: Notice = {
   id: 'dead-app',

@@ -27,11 +27,11 @@ export const createWarner = (engine: Engine): Duty => {
   };
 
   return createErrand(engine, () => {
-    const holding = getActiveWarnings(store.getState(), clock.now());
+    const activeWarningIds = getActiveWarnings(store.getState(), clock.now());
     const id = WARNING_IDS.find(
-      one => shown.get(one) !== holding.includes(one),
+      one => shown.get(one) !== activeWarningIds.includes(one),
     );
-    return id ? () => set(id, holding.includes(id)) : null;
+    return id ? () => set(id, activeWarningIds.includes(id)) : null;
   });
 };
 

@@ -20,7 +20,7 @@ const FIX_TIMEOUT_MS = 30 * SECOND_MS;
 type Watch = {
   intervalMs: number;
   openedAt: number;
-  openedWhileCut: boolean;
+  openedWithoutLocation: boolean;
   close(): void;
 };
 
@@ -69,11 +69,14 @@ export const createRecorder = (
     }
   };
 
-  const openWatch = (intervalMs: number, openedWhileCut: boolean): Watch => {
+  const openWatch = (
+    intervalMs: number,
+    openedWithoutLocation: boolean,
+  ): Watch => {
     let fixCount = 0;
     return {
       intervalMs,
-      openedWhileCut,
+      openedWithoutLocation,
       openedAt: clock.steady(),
       close: ports.location.watch(intervalMs, fix =>
         engine.launch(() => recordFix(fix, fixCount++ === 0)),
@@ -107,15 +110,15 @@ export const createRecorder = (
         return;
       }
       const intervalMs = sampleIntervalMs(state, engine.session().entry);
-      const isCut = isLocationCut(state);
+      const isLocationUnavailable = isLocationCut(state);
       if (
         watch &&
         (shouldReopenWatch(watch, intervalMs) ||
-          (watch.openedWhileCut && !isCut))
+          (watch.openedWithoutLocation && !isLocationUnavailable))
       ) {
         closeWatch();
       }
-      watch ??= openWatch(intervalMs, isCut);
+      watch ??= openWatch(intervalMs, isLocationUnavailable);
     },
   };
 };

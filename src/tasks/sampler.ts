@@ -11,7 +11,7 @@ const EARLY_SHARE = 0.2;
 /** `slotAt` is when the point was due, or taken if that was later. */
 export type Sample = LatLon & {slotAt: number};
 
-export type Cadence = {
+type Cadence = {
   intervalMs: number;
   /** The longest that someone standing still goes without a point. */
   heartbeatMs: number;

@@ -8,7 +8,7 @@ import type {TrackerState} from './trackerState';
 
 const RETRY_S = 10;
 
-export const sosWords: Record<AlertState, {title: string; body: string}> = {
+const sosWords: Record<AlertState, {title: string; body: string}> = {
   open: {
     title: 'Committee alerted',
     body: 'Your SOS has arrived. Stay where you are if that is safe.',

@@ -3,7 +3,7 @@ import {toGpx} from '../../dev/simulation/gpx';
 import {createRace, startRunner} from '../support/builders';
 import {ok} from '../support/testClient';
 
-export const TRAILHEAD = {lat: 45.92371, lon: 6.86943};
+const TRAILHEAD = {lat: 45.92371, lon: 6.86943};
 
 export const pointAt = (server, seq, northM = 0) => ({
   seq,

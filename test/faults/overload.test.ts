@@ -188,7 +188,7 @@ describe('a console that stops reading', () => {
     stalledResponse.resume();
   });
 
-  test('does not cost another console any event', () => {
+  test('does not stop another console from receiving every event', () => {
     expect(activeRecorder.getEvents('alert').length).toBe(
       ROUND_COUNT * ALERT_COUNT,
     );

@@ -11,7 +11,7 @@ import type {Db} from '../../server/db/database';
 import {createTestClient} from '../support/testClient';
 import type {Answer} from '../support/testClient';
 
-export type StartServer = (
+type StartServer = (
   deployment: Deployment,
   environment?: Record<string, string>,
 ) => Promise<ServerProcess>;

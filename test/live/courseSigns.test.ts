@@ -5,7 +5,7 @@ import {
 } from '../../dev/simulation/courses';
 import {buildCourseSigns} from '../../src/live/map/courseSigns';
 import {placeSigns, rankSignPlacements} from '../../src/live/map/placeSigns';
-import {thinCrowd} from '../../src/live/map/thinCrowd';
+import {buildPins} from '../../src/live/map/buildPins';
 import {buildRunner} from './builders';
 
 /** About 4.4 km due north. */
@@ -42,7 +42,7 @@ const getSigns = (courses, kinds, runners = []) => {
     courses,
     viewport,
   );
-  return placeSigns(placements, thinCrowd(runners, viewport), viewport).filter(
+  return placeSigns(placements, buildPins(runners, viewport), viewport).filter(
     ({kind}) => kinds.includes(kind),
   );
 };

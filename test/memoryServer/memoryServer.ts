@@ -8,7 +8,7 @@ import {HttpError, MemoryRace} from './memoryRace';
 export type ApiMethod = keyof ParticipantApi;
 
 /** `fail` is a 503 and `refuse` a 401. `drop_response` applies the request and then times out. */
-export type Fault = 'fail' | 'refuse' | 'drop_response' | undefined;
+type Fault = 'fail' | 'refuse' | 'drop_response' | undefined;
 
 export type MemoryServer = {
   race: MemoryRace;

@@ -33,11 +33,11 @@ test('a square route projects to a north-up square inside the view box at any po
 });
 
 test('no line is drawn across a gap', () => {
-  const at = (lon: number) => ({lat: 45, lon});
+  const createPosition = (lon: number) => ({lat: 45, lon});
   const {path} = projectRoute(
     measureRoute([
-      [at(6), at(6.1)],
-      [at(6.5), at(6.6)],
+      [createPosition(6), createPosition(6.1)],
+      [createPosition(6.5), createPosition(6.6)],
     ]),
   );
   expect(path.replace(/[\d. ]/g, '')).toBe('MLML');

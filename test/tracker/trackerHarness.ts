@@ -32,7 +32,7 @@ type StorageInterceptor = (
   args: any[],
 ) => Promise<unknown>;
 
-export type LoggedRequest = {method: ApiMethod; body: any; sentAt: number};
+type LoggedRequest = {method: ApiMethod; body: any; sentAt: number};
 
 export type HarnessOptions = {
   event?: Partial<RaceEvent>;

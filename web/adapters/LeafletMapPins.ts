@@ -1,7 +1,7 @@
 import L from 'leaflet';
 import type {Marker} from '../../core/api/participants';
 import {markerShapes} from '../../src/live/map/markerShapes';
-import {isUrgent, MIN_REQUIRED_LAYER} from '../../src/live/map/thinCrowd';
+import {isUrgent, MIN_REQUIRED_LAYER} from '../../src/live/map/buildPins';
 import type {MapPin} from '../../src/platform/mapPort';
 import {colors, markerTones, MIN_TARGET, tones} from '../../src/theme';
 import {createTextIcon, PANES} from './LeafletMapCourse';

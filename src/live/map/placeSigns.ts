@@ -11,7 +11,7 @@ import {
 } from './labelCollisions';
 import type {Box} from './labelCollisions';
 import {getLabelBox, getPinBox} from './placeLabels';
-import {isUrgent} from './thinCrowd';
+import {isUrgent} from './buildPins';
 import {getMetresPerPoint, isInside} from './viewport';
 
 type SignPlacement = {sign: MapSign; box: Box};

@@ -1,6 +1,5 @@
 import {expect} from '@playwright/test';
-import {addEntrant, joinRunner} from '../../support/builders';
-import {ok} from '../../support/testClient';
+import {addEntrant, closeEvent, joinRunner} from '../../support/builders';
 import {test} from '../support/fixtures';
 import {getVisibleText} from '../support/locators';
 
@@ -23,9 +22,7 @@ test('check 2: the code of a closed event is rejected and nothing is stored', as
   phone,
 }) => {
   const {code} = await addEntrant(race);
-  await ok(
-    race.organiser.patch(`/events/${race.event.id}`, {status: 'closed'}),
-  );
+  await closeEvent(race);
 
   await phone.enterCode(code);
 

@@ -13,7 +13,7 @@ import {
 import {addTrackedRunner, getAlertCard, TOM, ZOE} from './helpers';
 
 /** Clicks each link, waits for its content, and runs axe. */
-const checkScreens = async (
+const expectScreensAccessible = async (
   page: Page,
   screens: [link: Locator, content: Locator][],
 ) => {
@@ -40,7 +40,7 @@ test('committee screens have no axe violations at phone size', async ({
     staff: race.organiser,
     viewport: SCREENS.smallPhone,
   });
-  await checkScreens(page, [
+  await expectScreensAccessible(page, [
     [getTab(page, 'Map'), getMarker(page, ZOE.bib)],
     [getMarker(page, ZOE.bib), getButton(page, 'Mark SOS resolved')],
     [getTab(page, 'Participants'), getButton(page, /^020 Zoë/)],
@@ -61,7 +61,7 @@ test('committee screens have no axe violations at wall size', async ({
     staff: race.organiser,
     viewport: SCREENS.wall,
   });
-  await checkScreens(page, [
+  await expectScreensAccessible(page, [
     [getMarker(page, ZOE.bib), getButton(page, 'Mark SOS resolved')],
     [getTab(page, 'Participants'), getButton(page, /To come/)],
     [getTab(page, 'Alerts'), getButton(page, 'Export log')],

@@ -5,7 +5,7 @@ import Svg, {G, Path, Text} from 'react-native-svg';
 import {countText, lengthText, numberText} from '../../../../core/format';
 import type {RouteIndex} from '../../../../core/route/routeIndex';
 import type {Runner} from '../../../live/field';
-import {isUrgent} from '../../../live/map/thinCrowd';
+import {isUrgent} from '../../../live/map/buildPins';
 import {spreadAlong} from '../../../live/spread';
 import {colors, fonts} from '../../../theme';
 import AppText from '../../AppText';

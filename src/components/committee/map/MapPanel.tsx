@@ -6,7 +6,7 @@ import type {Marker} from '../../../../core/api/participants';
 import {useCourseRoutes} from '../../../live/courseQueries';
 import type {Runner} from '../../../live/field';
 import {everyone, onCourse, withMarker} from '../../../live/filters';
-import {isAlwaysVisible} from '../../../live/map/thinCrowd';
+import {isAlwaysVisible} from '../../../live/map/buildPins';
 import {useTrail} from '../../../live/participantQueries';
 import {useField, useRunner} from '../../../live/useField';
 import {

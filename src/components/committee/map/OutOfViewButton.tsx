@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {numberText} from '../../../../core/format';
 import type {Runner} from '../../../live/field';
 import {countMarkers} from '../../../live/filters';
-import {isAlwaysVisible} from '../../../live/map/thinCrowd';
+import {isAlwaysVisible} from '../../../live/map/buildPins';
 import {isInside} from '../../../live/map/viewport';
 import type {Viewport} from '../../../platform/mapPort';
 import Chip from '../../Chip';

@@ -8,7 +8,7 @@ import type {Runner} from '../../../live/field';
 import {buildCourseSigns} from '../../../live/map/courseSigns';
 import type {CourseRoute} from '../../../live/map/courseSigns';
 import {placeSigns, rankSignPlacements} from '../../../live/map/placeSigns';
-import {thinCrowd} from '../../../live/map/thinCrowd';
+import {buildPins} from '../../../live/map/buildPins';
 import type {Bounds, MapLine, Viewport} from '../../../platform/mapPort';
 
 type RaceMapProps = {
@@ -52,7 +52,7 @@ const RaceMap = ({
   );
 
   const pins = useMemo(
-    () => (viewport ? thinCrowd(runners, viewport, selectedId) : []),
+    () => (viewport ? buildPins(runners, viewport, selectedId) : []),
     [runners, viewport, selectedId],
   );
 

@@ -6,7 +6,7 @@ import type {Marker} from '../../../../core/api/participants';
 import {numberText} from '../../../../core/format';
 import type {Runner} from '../../../live/field';
 import {countMarkers} from '../../../live/filters';
-import {isUrgent} from '../../../live/map/thinCrowd';
+import {isUrgent} from '../../../live/map/buildPins';
 import {MARKERS_BY_URGENCY, markerWords} from '../../../live/words';
 import {colors, markerTones, radii, space, tones} from '../../../theme';
 import AppText from '../../AppText';

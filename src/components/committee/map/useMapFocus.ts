@@ -3,7 +3,7 @@ import type {LatLon} from '../../../../core/geo';
 import type {Runner} from '../../../live/field';
 import type {CourseRoute} from '../../../live/map/courseSigns';
 import {boundsOf, isInside, surroundingsOf} from '../../../live/map/viewport';
-import {isAlwaysVisible} from '../../../live/map/thinCrowd';
+import {isAlwaysVisible} from '../../../live/map/buildPins';
 import {usePosition, useRunner} from '../../../live/useField';
 import {useViewStore} from '../../../live/viewStore';
 import type {Bounds, Viewport} from '../../../platform/mapPort';

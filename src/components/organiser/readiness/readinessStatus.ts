@@ -9,7 +9,7 @@ export const READINESS_STATUSES = {
   joined: {label: 'Joined', tone: 'info', icon: 'hourglass-half'},
   not_joined: {label: 'Not joined', tone: 'quiet', icon: 'minus-circle'},
 } satisfies Record<string, {label: string; tone: ToneName; icon: IconName}>;
-export type ReadinessStatus = keyof typeof READINESS_STATUSES;
+type ReadinessStatus = keyof typeof READINESS_STATUSES;
 
 export const problemLabels: Record<string, string> = {
   permission: 'Permission',

@@ -76,7 +76,7 @@ const sampleByGrid = (
  * Returns the pins to draw in `viewport`, in ascending z-order. `selectedId` and runners
  * that pass `isAlwaysVisible` are always included. The rest are sampled down to the pin limit.
  */
-export const thinCrowd = (
+export const buildPins = (
   runners: readonly MapRunner[],
   viewport: Viewport,
   selectedId?: string,

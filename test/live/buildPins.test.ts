@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {marker as markerSchema} from '../../core/api/participants';
 import {boxesOverlap, isBoxInside} from '../../src/live/map/labelCollisions';
 import {getLabelBox} from '../../src/live/map/placeLabels';
-import {thinCrowd} from '../../src/live/map/thinCrowd';
+import {buildPins} from '../../src/live/map/buildPins';
 import {buildRunner, PROPERTY_OPTIONS} from './builders';
 
 const BOUNDS = {south: 45, north: 46, west: 6, east: 7};
@@ -63,7 +63,7 @@ test.each([
   const hasState = runner =>
     Object.entries(state).every(([key, value]) => runner[key] === value);
   assertForAllMaps((runners, viewport) => {
-    const pinIds = getPinIds(thinCrowd(runners, viewport));
+    const pinIds = getPinIds(buildPins(runners, viewport));
     expect(runners.filter(hasState).filter(({id}) => !pinIds.has(id))).toEqual(
       [],
     );
@@ -74,21 +74,21 @@ test('the selected runner always has a labelled pin', () => {
   assertForAllMaps((runners, viewport) => {
     const {id, bib} = runners.at(-1);
     expect(
-      thinCrowd(runners, viewport, id).filter(pin => pin.selected),
+      buildPins(runners, viewport, id).filter(pin => pin.selected),
     ).toMatchObject([{participantId: id, label: expect.stringContaining(bib)}]);
   });
 });
 
 test('every SOS pin has a label', () => {
   assertForAllMaps((runners, viewport) => {
-    const pins = thinCrowd(runners, viewport);
+    const pins = buildPins(runners, viewport);
     expect(pins.filter(pin => pin.marker === 'sos' && !pin.label)).toEqual([]);
   });
 });
 
 test('SOS pins are drawn last', () => {
   assertForAllMaps((runners, viewport) => {
-    const sosFlags = thinCrowd(runners, viewport, '0').map(pin =>
+    const sosFlags = buildPins(runners, viewport, '0').map(pin =>
       Number(pin.marker === 'sos'),
     );
     expect(sosFlags).toEqual(sosFlags.toSorted());
@@ -98,7 +98,7 @@ test('SOS pins are drawn last', () => {
 test('every marker state among the runners has at least one pin', () => {
   const getMarkers = items => new Set(items.map(item => item.marker));
   assertForAllMaps((runners, viewport) => {
-    expect(getMarkers(thinCrowd(runners, viewport))).toEqual(
+    expect(getMarkers(buildPins(runners, viewport))).toEqual(
       getMarkers(runners),
     );
   });
@@ -106,7 +106,7 @@ test('every marker state among the runners has at least one pin', () => {
 
 test('labels other than SOS overlap neither each other nor the viewport edge', () => {
   assertForAllMaps((runners, viewport) => {
-    const boxes = thinCrowd(runners, viewport)
+    const boxes = buildPins(runners, viewport)
       .filter(pin => pin.label && pin.marker !== 'sos')
       .map(pin => getLabelBox(pin, pin.labelSide, viewport));
     const invalidBoxes = boxes.filter(
@@ -119,20 +119,20 @@ test('labels other than SOS overlap neither each other nor the viewport edge', (
 });
 
 test('10,000 runners are thinned to between 100 and 300 pins on a phone', () => {
-  const pinCount = thinCrowd(buildGrid(100), PHONE_VIEWPORT).length;
+  const pinCount = buildPins(buildGrid(100), PHONE_VIEWPORT).length;
   expect(pinCount).toBeGreaterThan(100);
   expect(pinCount).toBeLessThanOrEqual(300);
 });
 
 test('225 runners are not thinned on a phone', () => {
-  expect(thinCrowd(buildGrid(15), PHONE_VIEWPORT)).toHaveLength(225);
+  expect(buildPins(buildGrid(15), PHONE_VIEWPORT)).toHaveLength(225);
 });
 
 test('bibs are labelled only after zooming in', () => {
   const runners = buildGrid(15);
   const zoomedViewport = {...PHONE_VIEWPORT, north: 45.2, east: 6.2};
-  expect(thinCrowd(runners, PHONE_VIEWPORT).some(pin => pin.label)).toBe(false);
-  expect(thinCrowd(runners, zoomedViewport).some(pin => pin.label)).toBe(true);
+  expect(buildPins(runners, PHONE_VIEWPORT).some(pin => pin.label)).toBe(false);
+  expect(buildPins(runners, zoomedViewport).some(pin => pin.label)).toBe(true);
 });
 
 test.each([
@@ -144,15 +144,15 @@ test.each([
   'marker %s with route status %s is labelled "%s"',
   (marker, routeStatus, expectedLabel) => {
     const runner = buildRunner({bib: '020', marker, routeStatus, fix: CENTRE});
-    expect(thinCrowd([runner], PHONE_VIEWPORT)[0].label).toBe(expectedLabel);
+    expect(buildPins([runner], PHONE_VIEWPORT)[0].label).toBe(expectedLabel);
   },
 );
 
 test('a label at the right edge moves to the left of its pin', () => {
   const runner = buildRunner({marker: 'sos', fix: {...CENTRE, lon: 6.99}});
-  expect(thinCrowd([runner], PHONE_VIEWPORT)[0].labelSide).toBe('left');
+  expect(buildPins([runner], PHONE_VIEWPORT)[0].labelSide).toBe('left');
 });
 
 test('a runner without a fix has no pin', () => {
-  expect(thinCrowd([buildRunner({fix: null})], PHONE_VIEWPORT)).toEqual([]);
+  expect(buildPins([buildRunner({fix: null})], PHONE_VIEWPORT)).toEqual([]);
 });
