@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {chromiumLaunchOptions} from './dev/chromium';
+import {getChromiumLaunchOptions} from './dev/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -13,7 +13,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: {timeout: 15_000},
   use: {
-    launchOptions: chromiumLaunchOptions(),
+    launchOptions: getChromiumLaunchOptions(),
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },

@@ -7,20 +7,24 @@ import type {LatLon} from './geo';
 type Zoned = Pick<RaceEvent, 'utcOffsets'>;
 type Moment = string | number;
 
-/** Formats a moment as the clocks at the event show it, whatever the device's zone. */
-export const eventTimeText = (
-  {utcOffsets}: Zoned,
-  moment: Moment,
-  pattern: string = 'HH:mm',
-): string => {
-  const at = new Date(moment).getTime();
+/** Shifts `time` by the event's UTC offset, so that its UTC fields hold the event's local time. */
+export const toEventLocalMs = ({utcOffsets}: Zoned, time: Moment): number => {
+  const epochMs = new Date(time).getTime();
   const offset =
-    utcOffsets.findLast(({from}) => Date.parse(from) <= at) ?? utcOffsets[0];
-  return format(new UTCDate(at + offset.minutes * MINUTE_MS), pattern);
+    utcOffsets.findLast(({from}) => Date.parse(from) <= epochMs) ??
+    utcOffsets[0];
+  return epochMs + offset.minutes * MINUTE_MS;
 };
 
+/** Formats `time` in the event's time zone, regardless of the device's. */
+export const formatEventTime = (
+  event: Zoned,
+  time: Moment,
+  pattern: string = 'HH:mm',
+): string => format(new UTCDate(toEventLocalMs(event, time)), pattern);
+
 export const eventDateText = (event: Zoned, moment: Moment): string =>
-  eventTimeText(event, moment, 'EEE d MMM yyyy, HH:mm');
+  formatEventTime(event, moment, 'EEE d MMM yyyy, HH:mm');
 
 export const spanText = (ms: number): string => {
   const seconds = Math.max(0, Math.floor(ms / SECOND_MS));

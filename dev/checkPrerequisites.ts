@@ -1,10 +1,10 @@
 // Runs before `npm test`, so that a missing prerequisite gives one message instead of one per test.
 import {StartError} from '../server/startError';
-import {chromiumLaunchOptions} from './chromium';
+import {getChromiumLaunchOptions} from './chromium';
 import {createThrowawayDatabase} from './database';
 
 const checkPrerequisites = async (): Promise<void> => {
-  chromiumLaunchOptions();
+  getChromiumLaunchOptions();
   const database = await createThrowawayDatabase();
   await database.drop();
 };

@@ -12,7 +12,7 @@ const DEFAULT_EXECUTABLES = [
 ];
 
 /** Playwright drives the system's browser, and downloads none. */
-export const chromiumLaunchOptions = (): LaunchOptions => {
+export const getChromiumLaunchOptions = (): LaunchOptions => {
   const {CHROMIUM_PATH} = process.env;
   const executablePath = (CHROMIUM_PATH ? [CHROMIUM_PATH] : DEFAULT_EXECUTABLES)
     .map(executable => which.sync(executable, {nothrow: true}))

@@ -1,10 +1,10 @@
 import {chromium} from '@playwright/test';
-import {chromiumLaunchOptions} from '../chromium';
+import {getChromiumLaunchOptions} from '../chromium';
 import {pictures} from './pictures';
 
 /** Draws every icon, launch image and marker again, from the logo and the theme. */
 const drawPictures = async (): Promise<void> => {
-  const browser = await chromium.launch(chromiumLaunchOptions());
+  const browser = await chromium.launch(getChromiumLaunchOptions());
   try {
     const page = await browser.newPage();
     for (const {path, svg, pixels} of pictures) {

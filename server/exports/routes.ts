@@ -5,7 +5,7 @@ import {readEvent} from '../events/readEvents';
 import {idParams} from '../http/schemas';
 import {readParticipant} from '../participants/readParticipants';
 import {asAttachment, sendCsv} from './sendCsv';
-import {codeSheet, logSheet, rollCallSheet} from './sheets';
+import {createCodeSheet, createLogSheet, createRollCallSheet} from './sheets';
 import type {SheetOf} from './sheets';
 import {trailGpx} from './trailGpx';
 
@@ -30,7 +30,7 @@ export const exportRoutes: Feature = async (app, {db}) => {
       config: organiserOf('event'),
       schema: {summary: 'Export the codes', params: idParams},
     },
-    exporting('codes', codeSheet),
+    exporting('codes', createCodeSheet),
   );
 
   app.get(
@@ -39,7 +39,7 @@ export const exportRoutes: Feature = async (app, {db}) => {
       config: staffOf('event'),
       schema: {summary: 'Export the roll call', params: idParams},
     },
-    exporting('roll-call', rollCallSheet),
+    exporting('roll-call', createRollCallSheet),
   );
 
   app.get(
@@ -51,7 +51,7 @@ export const exportRoutes: Feature = async (app, {db}) => {
         params: idParams,
       },
     },
-    exporting('incident-log', logSheet),
+    exporting('incident-log', createLogSheet),
   );
 
   app.get(

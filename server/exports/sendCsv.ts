@@ -1,12 +1,11 @@
 import {stringify} from 'csv-stringify/sync';
 import type {FastifyReply} from 'fastify';
-
-const PAGE_ROWS = 1000;
+import {serializePages} from '../db/serializePages';
+import type {PageReader} from '../db/serializePages';
 
 export type Sheet<Row> = {
   columns: Record<string, (row: Row) => string | number | null | undefined>;
-  /** The rows that follow `last`, which is absent for the first page. */
-  readPage(last: Row | undefined, limit: number): Promise<Row[]>;
+  readPage: PageReader<Row>;
 };
 
 export const asAttachment = (
@@ -18,28 +17,24 @@ export const asAttachment = (
     .type(`${type}; charset=utf-8`)
     .header('content-disposition', `attachment; filename="${fileName}"`);
 
-/** The byte-order mark makes a spreadsheet read accents rightly, and no cell becomes a formula. */
+/** The byte-order mark makes a spreadsheet decode UTF-8. `escape_formulas` keeps every cell as text. */
 export const sendCsv = async <Row>(
   reply: FastifyReply,
   fileName: string,
   {columns, readPage}: Sheet<Row>,
 ): Promise<void> => {
-  const cells = Object.values(columns);
+  const cellGetters = Object.values(columns);
   const options = {
     record_delimiter: 'windows',
     escape_formulas: true,
     quoted_match: /[;\t\r\n]/,
   };
-  const parts = [stringify([Object.keys(columns)], {...options, bom: true})];
-  let rows: Row[] = [];
-  do {
-    rows = await readPage(rows.at(-1), PAGE_ROWS);
-    parts.push(
-      stringify(
-        rows.map(row => cells.map(cell => cell(row))),
-        options,
-      ),
-    );
-  } while (rows.length === PAGE_ROWS);
-  await asAttachment(reply, fileName, 'text/csv').send(parts.join(''));
+  const header = stringify([Object.keys(columns)], {...options, bom: true});
+  const pages = await serializePages(readPage, rows => {
+    const records = rows.map(row => cellGetters.map(getCell => getCell(row)));
+    return Buffer.from(stringify(records, options));
+  });
+  await asAttachment(reply, fileName, 'text/csv').send(
+    Buffer.concat([Buffer.from(header), ...pages]),
+  );
 };

@@ -1,7 +1,7 @@
 import type {RaceEvent} from '../../core/api/events';
 import type {LogEntry} from '../../core/api/incidentLog';
 import type {Participant} from '../../core/api/participants';
-import {eventTimeText} from '../../core/format';
+import {toEventLocalMs} from '../../core/format';
 import {isStillOut} from '../../core/rules/raceStatus';
 import type {Assignment} from '../access/rules';
 import type {Db} from '../db/database';
@@ -19,8 +19,12 @@ export type SheetOf<Row> = (
   event: RaceEvent,
 ) => Sheet<Row>;
 
-const localTime = (event: RaceEvent, time: string | null): string | null =>
-  time && eventTimeText(event, time, 'yyyy-MM-dd HH:mm:ss');
+/** Returns `yyyy-MM-dd HH:mm:ss`. date-fns is too slow to call for every row. */
+const formatLocalTime = (event: RaceEvent, time: string): string =>
+  new Date(toEventLocalMs(event, time))
+    .toISOString()
+    .replace('T', ' ')
+    .split('.')[0];
 
 const inWords = (state: string): string => state.replaceAll('_', ' ');
 
@@ -34,12 +38,21 @@ const createParticipantPageReader =
     );
   };
 
-export const codeSheet: SheetOf<Participant> = (db, viewer) => ({
-  readPage: createParticipantPageReader(db, viewer),
+type CodeRow = {id: number; bib: string; name: string; code: string | null};
+
+export const createCodeSheet: SheetOf<CodeRow> = (db, {eventId}) => ({
+  readPage: (lastRow, limit) =>
+    pageOfField(db, eventId, {afterId: lastRow?.id ?? 0, limit})
+      .select(['bib', 'name', 'code'])
+      .execute(),
   columns: {Bib: row => row.bib, Name: row => row.name, Code: row => row.code},
 });
 
-export const rollCallSheet: SheetOf<Participant> = (db, viewer, event) => ({
+export const createRollCallSheet: SheetOf<Participant> = (
+  db,
+  viewer,
+  event,
+) => ({
   readPage: createParticipantPageReader(db, viewer),
   columns: {
     Bib: row => row.bib,
@@ -49,7 +62,8 @@ export const rollCallSheet: SheetOf<Participant> = (db, viewer, event) => ({
     'Still out': row => (isStillOut(row.raceStatus) ? 'yes' : 'no'),
     'Phone state': row => row.state,
     Marker: row => inWords(row.marker),
-    [`Last fix (${event.timeZone})`]: row => localTime(event, row.lastPointAt),
+    [`Last fix (${event.timeZone})`]: row =>
+      row.lastPointAt && formatLocalTime(event, row.lastPointAt),
     'Route km': row => row.progressM && Math.round(row.progressM / 10) / 100,
     Latitude: row => row.lastLat,
     Longitude: row => row.lastLon,
@@ -59,11 +73,11 @@ export const rollCallSheet: SheetOf<Participant> = (db, viewer, event) => ({
   },
 });
 
-export const logSheet: SheetOf<LogEntry> = (db, {eventId}, event) => ({
+export const createLogSheet: SheetOf<LogEntry> = (db, {eventId}, event) => ({
   readPage: (last, limit) =>
     readLog(db, eventId, {limit, beforeId: last && Number(last.id)}),
   columns: {
-    [`Time (${event.timeZone})`]: row => localTime(event, row.at),
+    [`Time (${event.timeZone})`]: row => formatLocalTime(event, row.at),
     UTC: row => row.at,
     Kind: row => row.kind,
     Bib: row => row.bib,

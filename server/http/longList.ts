@@ -1,7 +1,6 @@
 import type {FastifyReply} from 'fastify';
+import {serializePages} from '../db/serializePages';
 import {sendJson} from './jsonInTurns';
-
-const PAGE_ROWS = 1500;
 
 /** The first rows whose id is above `afterId`, in id order. */
 export type ListPage = {afterId: number; limit: number};
@@ -11,21 +10,24 @@ type LongList<Row, Item> = {
   toItem(row: Row): Item;
 };
 
-/** Answers `{items}` for a whole field, a page at a time, so that an SOS gets in between. */
+/** Responds with `{items}`, built from every page of `readPage`. */
 export const sendLongList = async <Row extends {id: number}, Item>(
   reply: FastifyReply,
   {readPage, toItem}: LongList<Row, Item>,
 ): Promise<void> => {
-  const parts = [Buffer.from('{"items":[')];
-  let rows = await readPage({afterId: 0, limit: PAGE_ROWS});
-  while (rows.length > 0) {
-    const items = JSON.stringify(rows.map(toItem)).slice(1, -1);
-    parts.push(Buffer.from(parts.length > 1 ? `,${items}` : items));
-    rows =
-      rows.length < PAGE_ROWS
-        ? []
-        : await readPage({afterId: rows[PAGE_ROWS - 1].id, limit: PAGE_ROWS});
-  }
-  parts.push(Buffer.from(']}'));
-  await sendJson(reply, Buffer.concat(parts));
+  const pages = await serializePages<Row>(
+    (lastRow, limit) => readPage({afterId: lastRow?.id ?? 0, limit}),
+    rows => Buffer.from(JSON.stringify(rows.map(toItem)).slice(1, -1)),
+  );
+  const separatedPages = pages
+    .flatMap(page => [Buffer.from(','), page])
+    .slice(1);
+  await sendJson(
+    reply,
+    Buffer.concat([
+      Buffer.from('{"items":['),
+      ...separatedPages,
+      Buffer.from(']}'),
+    ]),
+  );
 };

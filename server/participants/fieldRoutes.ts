@@ -1,13 +1,13 @@
 import {z} from 'zod';
 import {listOf} from '../../core/api/common';
 import {participant, raceStatus, rosterRow} from '../../core/api/participants';
-import type {RosterRow} from '../../core/api/participants';
 import {readinessRow} from '../../core/api/readiness';
 import type {ReadinessRow} from '../../core/api/readiness';
 import {readinessProblems} from '../../core/readinessProblems';
 import {isStillOut} from '../../core/rules/raceStatus';
 import {staffOf} from '../access/rules';
 import type {Feature} from '../context';
+import {sendJson} from '../http/jsonInTurns';
 import {sendLongList} from '../http/longList';
 import {eventIdQuery, idParams} from '../http/schemas';
 import {
@@ -15,6 +15,7 @@ import {
   readParticipantRows,
   toParticipant,
 } from './readParticipants';
+import {readRosterJson} from './readRoster';
 
 const fieldQuery = eventIdQuery.extend({
   out: z
@@ -68,19 +69,8 @@ export const fieldRoutes: Feature = async (app, {db}) => {
         response: {200: listOf(rosterRow)},
       },
     },
-    ({params}, reply) =>
-      sendLongList(reply, {
-        readPage: page =>
-          pageOfField(db, params.id, page)
-            .select(['bib', 'name', 'courseId'])
-            .execute(),
-        toItem: ({id, bib, name, courseId}): RosterRow => [
-          String(id),
-          bib,
-          name,
-          String(courseId),
-        ],
-      }),
+    async ({params}, reply) =>
+      sendJson(reply, await readRosterJson(db, params.id)),
   );
 
   app.get(

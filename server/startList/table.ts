@@ -84,14 +84,14 @@ const readRows = async (bytes: Buffer, header: Header): Promise<Row[]> => {
   const getRowNumber = (info: Info): number =>
     header.row - 1 + info.records + info.empty_lines;
   const collectRow = (cells: string[], info: Info): null => {
-    const row = getRowNumber(info);
+    const rowNumber = getRowNumber(info);
     // Also drops the header rows that a printed list repeats on each page.
     if (cells.some(unwrap) && cells.join() !== headerText) {
-      rows.push({row, cells: cells.map(unwrap)});
+      rows.push({row: rowNumber, cells: cells.map(unwrap)});
     }
-    if (rows.length > MAX_ROWS || row > MAX_ROWS_WITH_EMPTY) {
+    if (rows.length > MAX_ROWS || rowNumber > MAX_ROWS_WITH_EMPTY) {
       throw refuseRow(
-        row,
+        rowNumber,
         `A file may hold at most ${numberText(MAX_ROWS)} rows.`,
       );
     }

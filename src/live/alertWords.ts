@@ -4,7 +4,7 @@ import {
   agoText,
   coordinatesText,
   countText,
-  eventTimeText,
+  formatEventTime,
   lengthText,
   numberText,
   routeKmText,
@@ -76,8 +76,8 @@ export const resolutionLines = (alert: Alert, event: RaceEvent): string[] => {
   const {acknowledgedAt, resolvedAt, resolvedByEmail} = alert;
   return [
     acknowledgedAt &&
-      `Acknowledged by ${alert.acknowledgedByEmail} at ${eventTimeText(event, acknowledgedAt)}`,
+      `Acknowledged by ${alert.acknowledgedByEmail} at ${formatEventTime(event, acknowledgedAt)}`,
     resolvedAt &&
-      `${resolvedByEmail ? `Resolved by ${resolvedByEmail}` : 'Cleared by itself'} at ${eventTimeText(event, resolvedAt)}`,
+      `${resolvedByEmail ? `Resolved by ${resolvedByEmail}` : 'Cleared by itself'} at ${formatEventTime(event, resolvedAt)}`,
   ].filter(line => line !== null);
 };

@@ -3,7 +3,7 @@ import type {Landmark, ParticipantDetail} from '../../core/api/participants';
 import {
   agoText,
   coordinatesText,
-  eventTimeText,
+  formatEventTime,
   lengthText,
   routeKmText,
 } from '../../core/format';
@@ -49,7 +49,7 @@ export const rescueText = (
       accuracyM !== null && `accurate to ${lengthText(accuracyM)}`,
     ],
     'Last fix': [
-      lastPointAt && eventTimeText(event, lastPointAt, 'EEE HH:mm:ss'),
+      lastPointAt && formatEventTime(event, lastPointAt, 'EEE HH:mm:ss'),
       lastPointAt && agoText(now - Date.parse(lastPointAt)),
     ],
     Route: [

@@ -1,7 +1,7 @@
 import {useSyncExternalStore} from 'react';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {eventTimeText} from '../../../core/format';
+import {formatEventTime} from '../../../core/format';
 import {useWatchedEvent} from '../../api/eventQueries';
 import {usePorts} from '../../contexts/PortsContext';
 import {useFieldStore} from '../../live/fieldStore';
@@ -35,7 +35,7 @@ const Notices = (): ReactElement => {
           text={
             lostAt === null
               ? 'No live feed, so no positions or alarms. Reconnecting…'
-              : `Live feed lost. No positions or alarms since ${eventTimeText(event, lostAt, 'HH:mm:ss')}. Reconnecting…`
+              : `Live feed lost. No positions or alarms since ${formatEventTime(event, lostAt, 'HH:mm:ss')}. Reconnecting…`
           }
         />
       )}

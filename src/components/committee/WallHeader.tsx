@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StaffEvent} from '../../../core/api/events';
-import {eventTimeText, numberText} from '../../../core/format';
+import {formatEventTime, numberText} from '../../../core/format';
 import {useFieldStore} from '../../live/fieldStore';
 import {countOf, stillOut} from '../../live/filters';
 import {showList, useViewStore} from '../../live/viewStore';
@@ -51,7 +51,7 @@ const WallHeader = ({event, tab}: WallHeaderProps): ReactElement => {
         {event && <FeedChip event={event} />}
         {event && now > 0 && (
           <AppText variant="title" color={colors.navy}>
-            {eventTimeText(event, now, 'HH:mm:ss')}
+            {formatEventTime(event, now, 'HH:mm:ss')}
           </AppText>
         )}
       </View>

@@ -6,7 +6,7 @@ import type {List} from '../../../core/api/common';
 import type {StaffEvent} from '../../../core/api/events';
 import {noteInput} from '../../../core/api/incidentLog';
 import type {LogEntry} from '../../../core/api/incidentLog';
-import {eventTimeText} from '../../../core/format';
+import {formatEventTime} from '../../../core/format';
 import {useDownload} from '../../api/eventQueries';
 import {useStaffAction} from '../../api/staffQueries';
 import {useStaffApi} from '../../contexts/StaffApiContext';
@@ -67,7 +67,7 @@ const IncidentLog = ({
       icon={icons[entry.kind]}
       text={entry.text}
       detail={joinFacts(
-        eventTimeText(event, entry.at, 'd MMM, HH:mm:ss'),
+        formatEventTime(event, entry.at, 'd MMM, HH:mm:ss'),
         !participantId && entry.bib && `${entry.bib} ${entry.name}`,
         entry.staffEmail,
       )}

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import type {List} from '../../../core/api/common';
 import type {StaffEvent} from '../../../core/api/events';
 import type {Message} from '../../../core/api/messages';
-import {eventTimeText} from '../../../core/format';
+import {formatEventTime} from '../../../core/format';
 import {space, tones} from '../../theme';
 import Failure from '../Failure';
 import InfoRow from '../InfoRow';
@@ -34,7 +34,7 @@ const MessageComposer = ({
       icon={received ? 'check-circle' : 'clock-o'}
       iconColor={received ? tones.good.ink : tones.warn.ink}
       text={text}
-      detail={`Sent ${eventTimeText(event, sentAt, 'd MMM, HH:mm')} · ${received ? 'Received' : 'Not yet received'}`}
+      detail={`Sent ${formatEventTime(event, sentAt, 'd MMM, HH:mm')} · ${received ? 'Received' : 'Not yet received'}`}
     />
   );
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
 import type {RaceEvent} from '../../../core/api/events';
-import {eventTimeText} from '../../../core/format';
+import {formatEventTime} from '../../../core/format';
 import CheckRow from './CheckRow';
 import DateTimeField from './DateTimeField';
 import {formatTimeZone} from './timeZones';
@@ -25,7 +25,7 @@ const OptionalTimeField = <Values extends FieldValues, Output>({
   label,
 }: OptionalTimeFieldProps<Values, Output>): ReactElement => {
   const {field} = useController({control, name});
-  const raceDay = eventTimeText(event, event.startsAt, 'yyyy-MM-dd');
+  const raceDay = formatEventTime(event, event.startsAt, 'yyyy-MM-dd');
   return (
     <>
       <CheckRow

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {StaffEvent} from '../../../core/api/events';
 import type {Message} from '../../../core/api/messages';
-import {countText, eventTimeText, numberText} from '../../../core/format';
+import {countText, formatEventTime, numberText} from '../../../core/format';
 import {useRoster} from '../../live/useRoster';
 import {joinFacts} from '../../live/words';
 import AppText from '../AppText';
@@ -33,7 +33,7 @@ const SentMessage = ({event, message}: SentMessageProps): ReactElement => {
         <AppText variant="caption">
           {joinFacts(
             `To ${person ? `${person.bib} ${person.name}` : crowd}`,
-            eventTimeText(event, message.sentAt, 'd MMM, HH:mm'),
+            formatEventTime(event, message.sentAt, 'd MMM, HH:mm'),
             message.sentByEmail,
           )}
         </AppText>

@@ -1,9 +1,9 @@
 import type {RaceEvent} from '../../../core/api/events';
-import {eventTimeText} from '../../../core/format';
+import {formatEventTime} from '../../../core/format';
 
 /** A moment as forms hold it: no offset, so the server reads it in the event's zone. */
 export const wallClock = (event: RaceEvent, moment: string): string =>
-  eventTimeText(event, moment, "yyyy-MM-dd'T'HH:mm");
+  formatEventTime(event, moment, "yyyy-MM-dd'T'HH:mm");
 
 /** Reads "7", "730", "7.30" and "07:30" alike, since a number pad has no colon. */
 export const clockTimeOf = (typed: string): string => {

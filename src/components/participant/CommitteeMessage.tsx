@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {eventTimeText} from '../../../core/format';
+import {formatEventTime} from '../../../core/format';
 import type {Entry, Session} from '../../tasks/session';
 import {colors, radii, space} from '../../theme';
 import AppText from '../AppText';
@@ -19,7 +19,7 @@ const CommitteeMessage = ({
     <Icon name="bullhorn" size={20} color={colors.aqua} />
     <View style={styles.words}>
       <AppText variant="label" color={colors.aqua}>
-        Race committee · {eventTimeText(entry, message.sentAt, 'EEE HH:mm')}
+        Race committee · {formatEventTime(entry, message.sentAt, 'EEE HH:mm')}
       </AppText>
       <AppText variant="heading" color={colors.white} selectable>
         {message.text}

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {agoText, coordinatesText, eventTimeText} from '../../../core/format';
+import {agoText, coordinatesText, formatEventTime} from '../../../core/format';
 import {useTracker, useTrackerState} from '../../contexts/TrackerContext';
 import type {Entry, Position, Session} from '../../tasks/session';
 import {sosPosition} from '../../tasks/sos';
@@ -15,7 +15,7 @@ type SosCalloutProps = {session: Session; now: number};
 const smsText = (entry: Entry, position: Position | null): string =>
   `SOS from bib ${entry.bib}, ${entry.name}. ${
     position
-      ? `At ${coordinatesText(position)} (within ${position.accuracyM} m) at ${eventTimeText(entry, position.at)}.`
+      ? `At ${coordinatesText(position)} (within ${position.accuracyM} m) at ${formatEventTime(entry, position.at)}.`
       : 'Position unknown.'
   }`;
 

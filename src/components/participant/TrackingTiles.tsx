@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions} from 'react-native';
-import {eventTimeText, numberText} from '../../../core/format';
+import {formatEventTime, numberText} from '../../../core/format';
 import {isLowBattery} from '../../../core/rules/battery';
 import {useTrackerState} from '../../contexts/TrackerContext';
 import type {Entry} from '../../tasks/session';
@@ -23,7 +23,9 @@ const TrackingTiles = ({entry}: TrackingTilesProps): ReactElement => {
         across={tilesPerRow}
         icon="crosshairs"
         label="Last fix"
-        value={lastFix ? eventTimeText(entry, lastFix.at, 'HH:mm:ss') : 'None'}
+        value={
+          lastFix ? formatEventTime(entry, lastFix.at, 'HH:mm:ss') : 'None'
+        }
       />
       <StatTile
         across={tilesPerRow}

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StaffEvent} from '../../../../core/api/events';
 import type {ParticipantDetail} from '../../../../core/api/participants';
-import {eventTimeText, routeKmText} from '../../../../core/format';
+import {formatEventTime, routeKmText} from '../../../../core/format';
 import {useCheckpoints} from '../../../live/courseQueries';
 import {joinFacts} from '../../../live/words';
 import {space} from '../../../theme';
@@ -42,7 +42,7 @@ const PassingTimes = ({
         <View key={id} style={styles.line}>
           <AppText style={styles.where}>{where}</AppText>
           <AppText variant="strong">
-            {eventTimeText(event, at, 'EEE HH:mm')}
+            {formatEventTime(event, at, 'EEE HH:mm')}
           </AppText>
         </View>
       ))}

@@ -1,7 +1,11 @@
 import type {ReactElement} from 'react';
 import type {StaffEvent} from '../../../../core/api/events';
 import type {ParticipantDetail} from '../../../../core/api/participants';
-import {agoText, coordinatesText, eventTimeText} from '../../../../core/format';
+import {
+  agoText,
+  coordinatesText,
+  formatEventTime,
+} from '../../../../core/format';
 import type {LatLon} from '../../../../core/geo';
 import {staleAt} from '../../../../core/rules/staleness';
 import {landmarkText, progressText, strayText} from '../../../live/rescueText';
@@ -37,7 +41,7 @@ const PositionFacts = ({
         icon={isStale ? 'clock-o' : 'map-marker'}
         iconColor={isStale ? tones.warn.ink : undefined}
         text={coordinatesText(position)}
-        detail={`Last position ${agoText(now - fixAt)}, at ${eventTimeText(event, fixAt, 'HH:mm:ss')}`}
+        detail={`Last position ${agoText(now - fixAt)}, at ${formatEventTime(event, fixAt, 'HH:mm:ss')}`}
       />
       {(progress !== '' || offRouteText) && (
         <InfoRow

@@ -2,7 +2,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Checkpoint} from '../../../../core/api/checkpoints';
 import type {StaffEvent} from '../../../../core/api/events';
-import {eventTimeText, numberText, routeKmText} from '../../../../core/format';
+import {
+  formatEventTime,
+  numberText,
+  routeKmText,
+} from '../../../../core/format';
 import {checkpointListWords} from '../../../live/checkpointLists';
 import type {CheckpointList} from '../../../live/checkpointLists';
 import type {Runner} from '../../../live/field';
@@ -66,7 +70,7 @@ const CheckpointCard = ({
             routeKmText(checkpoint.distanceM),
             checkpoint.staffed && 'Staffed',
             cutoffAt &&
-              `Cut-off ${eventTimeText(event, cutoffAt, 'EEE HH:mm')}`,
+              `Cut-off ${formatEventTime(event, cutoffAt, 'EEE HH:mm')}`,
           )}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Checkpoint} from '../../../../core/api/checkpoints';
 import type {StaffEvent} from '../../../../core/api/events';
-import {eventTimeText, numberText} from '../../../../core/format';
+import {formatEventTime, numberText} from '../../../../core/format';
 import {checkpointListWords} from '../../../live/checkpointLists';
 import type {CheckpointList} from '../../../live/checkpointLists';
 import type {Runner} from '../../../live/field';
@@ -39,7 +39,7 @@ const CheckpointRunners = ({
     const note =
       passedAt === undefined
         ? undefined
-        : `Passed ${eventTimeText(event, passedAt, 'EEE HH:mm')}`;
+        : `Passed ${formatEventTime(event, passedAt, 'EEE HH:mm')}`;
     return (
       <ParticipantRow event={event} runner={runner} now={now} note={note} />
     );

@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Checkpoint} from '../../../../core/api/checkpoints';
 import type {Course, StaffEvent} from '../../../../core/api/events';
-import {eventTimeText, routeKmText} from '../../../../core/format';
+import {formatEventTime, routeKmText} from '../../../../core/format';
 import {useCheckpoints} from '../../../live/courseQueries';
 import {joinFacts} from '../../../live/words';
 import AppText from '../../AppText';
@@ -63,7 +63,7 @@ const CheckpointEditor = ({
       detail={joinFacts(
         routeKmText(checkpoint.distanceM),
         checkpoint.cutoffAt &&
-          `cut-off ${eventTimeText(event, checkpoint.cutoffAt, 'EEE HH:mm')}`,
+          `cut-off ${formatEventTime(event, checkpoint.cutoffAt, 'EEE HH:mm')}`,
       )}
       onPress={() => setEditing({checkpoint})}>
       {checkpoint.staffed && <Chip tone="info" icon="user" label="Staffed" />}

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StaffEvent} from '../../../../core/api/events';
-import {eventDateText, eventTimeText} from '../../../../core/format';
+import {eventDateText, formatEventTime} from '../../../../core/format';
 import {colors, radii, space} from '../../../theme';
 import AppText from '../../AppText';
 import Button from '../../Button';
@@ -16,10 +16,10 @@ type EventHeaderProps = {event: StaffEvent};
 const formatTimeRange = (event: StaffEvent): string => {
   const {startsAt, endsAt} = event;
   const isSingleDay =
-    eventTimeText(event, startsAt, 'yyyy-MM-dd') ===
-    eventTimeText(event, endsAt, 'yyyy-MM-dd');
+    formatEventTime(event, startsAt, 'yyyy-MM-dd') ===
+    formatEventTime(event, endsAt, 'yyyy-MM-dd');
   const end = isSingleDay
-    ? eventTimeText(event, endsAt)
+    ? formatEventTime(event, endsAt)
     : eventDateText(event, endsAt);
   return `${eventDateText(event, startsAt)} to ${end}`;
 };

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {StaffEvent} from '../../../../core/api/events';
-import {eventDateText, eventTimeText} from '../../../../core/format';
+import {eventDateText, formatEventTime} from '../../../../core/format';
 import {useStaffStore} from '../../../stores/staffStore';
 import {colors, radii, shadow, space} from '../../../theme';
 import AppText from '../../AppText';
@@ -25,10 +25,10 @@ const EventRow = ({event}: EventRowProps): ReactElement => {
         style={styles.opener}>
         <View aria-hidden style={styles.day}>
           <AppText variant="title" color={colors.white}>
-            {eventTimeText(event, event.startsAt, 'd')}
+            {formatEventTime(event, event.startsAt, 'd')}
           </AppText>
           <AppText variant="label" color={colors.aqua}>
-            {eventTimeText(event, event.startsAt, 'MMM')}
+            {formatEventTime(event, event.startsAt, 'MMM')}
           </AppText>
         </View>
         <View style={styles.words}>

@@ -2,7 +2,7 @@ import {useMemo, useState} from 'react';
 import type {ReactElement} from 'react';
 import type {StaffEvent} from '../../../../core/api/events';
 import type {ReadinessRow} from '../../../../core/api/readiness';
-import {eventTimeText, numberText} from '../../../../core/format';
+import {formatEventTime, numberText} from '../../../../core/format';
 import type {RosterEntry} from '../../../live/roster';
 import {useRoster} from '../../../live/useRoster';
 import BibRow from '../../BibRow';
@@ -78,7 +78,8 @@ const ReadinessBoard = ({event}: ReadinessBoardProps): ReactElement => {
     const [, reportedAt, problems] = row ?? [];
     const detailLines = [
       problems?.map(kind => problemLabels[kind]).join(', '),
-      reportedAt && `As of ${eventTimeText(event, reportedAt, 'd MMM, HH:mm')}`,
+      reportedAt &&
+        `As of ${formatEventTime(event, reportedAt, 'd MMM, HH:mm')}`,
     ];
     return (
       <BibRow
