@@ -62,14 +62,17 @@ const getCoverageLimitM = (
     return Infinity;
   }
   const isInterruption = track.isStopped || durationS > MAX_SHORT_BLACKOUT_S;
+  if (metresBetween(fix, route.finish) > FINISH_AREA_M) {
+    return isInterruption
+      ? MAX_INTERRUPTION_FRACTION * route.lengthM
+      : Infinity;
+  }
   // Runners who drop out also travel to the finish, so reappearing there is no evidence of covering the route.
-  if (
-    (isInterruption || getRecentSpeedMs(track.pace) === 0) &&
-    metresBetween(fix, route.finish) <= FINISH_AREA_M
-  ) {
+  if (isInterruption) {
     return 0;
   }
-  return isInterruption ? MAX_INTERRUPTION_FRACTION * route.lengthM : Infinity;
+  // At an unknown speed, allow only for the first part of a loop, which is also in the finish area.
+  return getRecentSpeedMs(track.pace) === 0 ? 2 * FINISH_AREA_M : Infinity;
 };
 
 export const measureMovement = (

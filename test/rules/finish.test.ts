@@ -348,3 +348,10 @@ test.each(Object.entries({pointToPoint, loop}))(
     expect(getRaceStatus(replayAndStop(route, trajectory))).toBe('on_course');
   },
 );
+
+test('a blackout over the first 400 m of a loop allows a finish', () => {
+  const trajectory = new Trajectory(loop)
+    .jumpTo(loop.placeAt(400), 300)
+    .followRoute(400, 6000);
+  expect(getRaceStatus(replayAndStop(loop, trajectory))).toBe('finished');
+});
