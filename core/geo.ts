@@ -13,7 +13,11 @@ export const metresBetween = (a: LatLon, b: LatLon): number => {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(h)));
 };
 
-/** The place so many metres north and east of `from`. For short distances. */
+/** Wraps `degrees`, which must be at least -540, into [-180, 180). */
+export const wrapLongitude = (degrees: number): number =>
+  ((degrees + 540) % 360) - 180;
+
+/** Offsets `from` by `northM` and `eastM`. Accurate over short distances only. */
 export const shifted = (
   from: LatLon,
   northM: number,
@@ -24,7 +28,7 @@ export const shifted = (
     from.lon + eastM / (metresPerDegree * Math.cos(from.lat * RADIANS));
   return {
     lat: from.lat + northM / metresPerDegree,
-    lon: ((lon + 540) % 360) - 180,
+    lon: wrapLongitude(lon),
   };
 };
 

@@ -1,5 +1,5 @@
 import {MINUTE_MS} from '../clock';
-import {metresBetween} from '../geo';
+import {metresBetween, wrapLongitude} from '../geo';
 import type {LatLon} from '../geo';
 import type {TimedPosition} from '../route/progress';
 import {isAccurate} from './offRoute';
@@ -40,7 +40,7 @@ const interpolateDegrees = (
   to: number,
   fraction: number,
 ): number => {
-  const delta = ((to - from + 540) % 360) - 180;
+  const delta = wrapLongitude(to - from);
   return Math.round((from + delta * fraction) * 1e6) / 1e6;
 };
 

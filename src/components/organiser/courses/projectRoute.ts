@@ -1,5 +1,5 @@
 import type {RoutePoint} from '../../../../core/api/routes';
-import {RADIANS} from '../../../../core/geo';
+import {RADIANS, wrapLongitude} from '../../../../core/geo';
 import type {LatLon} from '../../../../core/geo';
 import {RouteIndex} from '../../../../core/route/routeIndex';
 
@@ -34,7 +34,7 @@ const getExtent = (values: number[]): {center: number; span: number} => {
 export const projectRoute = (points: RoutePoint[]): RouteProjection => {
   const origin = points[0];
   const getEasting = ({lon}: LatLon): number =>
-    (((lon - origin.lon + 540) % 360) - 180) * Math.cos(origin.lat * RADIANS);
+    wrapLongitude(lon - origin.lon) * Math.cos(origin.lat * RADIANS);
   const xExtent = getExtent(points.map(getEasting));
   const yExtent = getExtent(points.map(({lat}) => lat));
   const {width, height} = VIEW_BOX_SIZE;

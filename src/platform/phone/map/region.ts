@@ -1,4 +1,5 @@
 import type {Region} from 'react-native-maps';
+import {wrapLongitude} from '../../../../core/geo';
 import type {Bounds} from '../../mapPort';
 
 const MARGIN = 1.25;
@@ -13,7 +14,7 @@ export const regionAround = ({south, west, north, east}: Bounds): Region => {
   const latitude = (south + north) / 2;
   return {
     latitude,
-    longitude: (((west + east) / 2 + 540) % 360) - 180,
+    longitude: wrapLongitude((west + east) / 2),
     latitudeDelta: spanAround(north - south, 2 * (90 - Math.abs(latitude))),
     longitudeDelta: spanAround(east - west, 359),
   };
