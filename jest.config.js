@@ -1,8 +1,12 @@
+const {availableParallelism} = require('node:os');
+
 const esModules =
   'flatbush|flatqueue|kdbush|geokdbush|tinyqueue|encoding-sniffer|@exodus';
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest's default leaves one core idle. More than 4 could exceed PostgreSQL's 100 connections.
+  maxWorkers: Math.min(4, availableParallelism()),
   projects: [
     {
       displayName: 'node',
