@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {defineConfig} from '@playwright/test';
 import {getChromiumLaunchOptions} from './dev/chromium';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   // Playwright empties this folder as it starts, so each run has its own.
   outputDir: `test-results/${(process.env.TEST_RUN ??= String(process.pid))}`,
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -9,7 +9,11 @@ export const expectAccessible = async (
   page: Page,
   {exclude}: {exclude?: string} = {},
 ) => {
-  const axe = new AxeBuilder({page}).withTags(WCAG_AA_TAGS);
+  // Legacy mode opens no extra page. It skips cross-origin frames, and there are none.
+  const axe = new AxeBuilder({page})
+    .setLegacyMode()
+    .options({resultTypes: ['violations']})
+    .withTags(WCAG_AA_TAGS);
   if (exclude) {
     axe.exclude(exclude);
   }
