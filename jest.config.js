@@ -11,6 +11,7 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: 'node',
+      globalSetup: '<rootDir>/test/faults/buildRelease.ts',
       // Global lookups are slow in Jest's VM context, and route matching calls `Math` in hot loops.
       sandboxInjectedGlobals: ['Math'],
       testMatch: ['<rootDir>/test/**/*.test.ts'],

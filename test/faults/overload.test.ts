@@ -17,12 +17,11 @@ import {waitUntil} from '../support/waitUntil';
 import {
   countStoredPoints,
   seedEvent,
-  setUpReleaseBuild,
+  startServer,
   uploadPoint,
 } from './releaseFixture';
 import type {SeededEvent} from './releaseFixture';
 
-const startServer = setUpReleaseBuild();
 let deployment: Deployment;
 let server: ServerProcess;
 

@@ -12,11 +12,7 @@ import {SimulatedPhone} from '../../bench/support/simulatedPhone';
 import {StreamRecorder} from '../support/streamRecorder';
 import {createTestClient, ok} from '../support/testClient';
 import {waitUntil} from '../support/waitUntil';
-import {
-  countStoredPoints,
-  seedEvent,
-  setUpReleaseBuild,
-} from './releaseFixture';
+import {countStoredPoints, seedEvent, startServer} from './releaseFixture';
 import type {SeededEvent} from './releaseFixture';
 
 const PHONE_COUNT = 100;
@@ -25,7 +21,6 @@ const RETRY_DELAY_MS = 100;
 /** About 110 km, so that no part of the route is near. */
 const OFF_ROUTE_LATITUDE_OFFSET = 1;
 
-const startServer = setUpReleaseBuild();
 let deployment: Deployment;
 let relay: DatabaseRelay;
 let server: ServerProcess;

@@ -1,6 +1,4 @@
-import {execFileSync} from 'node:child_process';
-import {mkdirSync, mkdtempSync, rmSync} from 'node:fs';
-import {join, resolve} from 'node:path';
+import {join} from 'node:path';
 import {createApiClient} from '../../bench/support/apiClient';
 import type {Deployment} from '../../bench/support/deployment';
 import {seedRace} from '../../bench/support/seedRace';
@@ -10,11 +8,7 @@ import type {SimulatedPhone} from '../../bench/support/simulatedPhone';
 import type {Db} from '../../server/db/database';
 import {createTestClient} from '../support/testClient';
 import type {Answer} from '../support/testClient';
-
-type StartServer = (
-  deployment: Deployment,
-  environment?: Record<string, string>,
-) => Promise<ServerProcess>;
+import {RELEASE_DIRECTORY} from './buildRelease';
 
 export type SeededEvent = {
   eventId: string;
@@ -23,28 +17,14 @@ export type SeededEvent = {
   phones: SimulatedPhone[];
 };
 
-/** Builds the release server before the calling file's tests. Returns the function that starts it. */
-export const setUpReleaseBuild = (): StartServer => {
-  let buildDirectory: string;
-  beforeAll(() => {
-    // Inside the project, so that the build can resolve its dependencies.
-    const cacheDirectory = resolve('node_modules/.cache');
-    mkdirSync(cacheDirectory, {recursive: true});
-    buildDirectory = mkdtempSync(join(cacheDirectory, 'release-'));
-    execFileSync('npx', [
-      'vite',
-      'build',
-      '--config=server/vite.config.mts',
-      `--outDir=${join(buildDirectory, 'server')}`,
-    ]);
+export const startServer = (
+  deployment: Deployment,
+  environment?: Record<string, string>,
+): Promise<ServerProcess> =>
+  deployment.startServer({
+    script: join(RELEASE_DIRECTORY, 'main.mjs'),
+    environment,
   });
-  afterAll(() => rmSync(buildDirectory, {recursive: true}));
-  return (deployment, environment) =>
-    deployment.startServer({
-      script: join(buildDirectory, 'server/main.mjs'),
-      environment,
-    });
-};
 
 export const seedEvent = async (
   deployment: Deployment,

@@ -5,9 +5,7 @@ import {runWithRunnersLocked, waitForBlockedQuery} from '../support/rowLocks';
 import {ok} from '../support/testClient';
 import {startTestServer} from '../support/testServer';
 import {waitUntil} from '../support/waitUntil';
-import {seedEvent, setUpReleaseBuild, uploadPoint} from './releaseFixture';
-
-const startServer = setUpReleaseBuild();
+import {seedEvent, startServer, uploadPoint} from './releaseFixture';
 
 const openSocket = async (url: string) => {
   const {hostname, port} = new URL(url);
