@@ -5,6 +5,7 @@ import type {AddressInfo} from 'node:net';
 import {createServer} from '../server/createServer';
 import {readSettings} from '../server/settings';
 import {explainListenFailure, StartError} from '../server/startError';
+import {createInlineServiceFactory} from '../server/workers/serviceFactory';
 import {refusalOf} from '../src/api/client';
 import {ensureDatabase} from './database';
 import {createLaggingClock, startDemoRace} from './demo/demoRace';
@@ -64,7 +65,11 @@ const main = async (): Promise<void> => {
   console.log('Starting the demo race…');
   const clock = createLaggingClock();
   const mailbox = createMailbox(clock);
-  const app = await createServer({settings, clock, mailer: mailbox});
+  const app = await createServer({
+    settings,
+    clock,
+    serviceFactory: createInlineServiceFactory(mailbox),
+  });
   await app.ready();
   api = app.routing;
   const demo = await startDemoRace(url, course, clock, mailbox);

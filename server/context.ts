@@ -4,9 +4,10 @@ import type {Clock} from '../core/clock';
 import type {PushChannel} from '../core/pushChannel';
 import type {Db} from './db/database';
 import type {Jobs} from './jobs';
-import type {Outbox} from './mail/outbox';
 import type {Settings} from './settings';
 import type {Tracking} from './tracking/tracking';
+import type {BackgroundService} from './workers/backgroundService';
+import type {ServiceFactory} from './workers/serviceFactory';
 
 /** What the server's shared services are built from. */
 export type Foundation = {
@@ -15,10 +16,10 @@ export type Foundation = {
   db: Db;
   log: FastifyBaseLogger;
   jobs: Jobs;
-  outbox: Outbox;
+  serviceFactory: ServiceFactory;
+  background: BackgroundService;
   push?: PushChannel;
   consoleDir?: string;
-  uploadWorkerPath?: string;
 };
 
 export type Context = Foundation & {tracking: Tracking};

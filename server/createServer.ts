@@ -15,26 +15,23 @@ import {answerError, notFound} from './http/errors';
 import {loggerOptions} from './http/logging';
 import type {LogStream} from './http/logging';
 import {createJobs} from './jobs';
-import type {Mailer} from './mail/mailer';
-import {createOutbox} from './mail/outbox';
 import {describeApi} from './service/openApi';
 import type {Settings} from './settings';
 import {createTracking} from './tracking/tracking';
+import type {ServiceFactory} from './workers/serviceFactory';
 
 export type ServerParts = {
   settings: Settings;
   clock: Clock;
-  mailer: Mailer;
+  serviceFactory: ServiceFactory;
   push?: PushChannel;
   /** The built console. Without it, the server has no page at `/`. */
   consoleDir?: string;
-  /** The built `uploadWorker`, which uses the system clock. Without it, uploads are stored on this thread. */
-  uploadWorkerPath?: string;
   /** Standard output by default. */
   logStream?: LogStream;
 };
 
-const POOL_CONNECTIONS = 8;
+const POOL_CONNECTIONS = 6;
 /** A phone on a low battery uploads every 120 s, and should keep its connection. */
 const KEEP_ALIVE_MS = 150 * SECOND_MS;
 const SLOWEST_REQUEST_MS = 5 * MINUTE_MS;
@@ -66,24 +63,28 @@ const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
 export const createServer = async (
   parts: ServerParts,
 ): Promise<FastifyInstance> => {
-  const {settings, clock, mailer, push, consoleDir, uploadWorkerPath} = parts;
+  const {settings, clock, serviceFactory, push, consoleDir} = parts;
   await migrate(settings.databaseUrl);
   const db = openDatabase(openPool(settings.databaseUrl, POOL_CONNECTIONS));
 
   const app = createApp(parts);
   const {log} = app;
   const jobs = createJobs(log);
-  const outbox = createOutbox({db, clock, jobs, log}, mailer);
+  const background = serviceFactory.startBackgroundService({
+    settings,
+    clock,
+    log,
+  });
   const foundation: Foundation = {
     settings,
     clock,
     db,
     log,
     jobs,
-    outbox,
+    serviceFactory,
+    background,
     push,
     consoleDir,
-    uploadWorkerPath,
   };
   const context: Context = {
     ...foundation,
@@ -91,6 +92,7 @@ export const createServer = async (
   };
   app.addHook('preClose', () => jobs.stop());
   app.addHook('onClose', () => db.destroy());
+  app.addHook('onClose', () => background.close());
 
   guardRoutes(app, foundation);
   describeApi(app, settings.publicUrl);

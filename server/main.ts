@@ -1,9 +1,9 @@
 import {join} from 'node:path';
 import {SECOND_MS, systemClock} from '../core/clock';
 import {createServer} from './createServer';
-import {createSmtpMailer} from './mail/smtpMailer';
 import {readSettings} from './settings';
 import {explainListenFailure, StartError} from './startError';
+import {createThreadedServiceFactory} from './workers/serviceFactory';
 
 /** Under the 10 s after which container runtimes kill a process. */
 const DRAIN_MS = 8 * SECOND_MS;
@@ -12,13 +12,11 @@ const BACKLOG = 8192;
 
 const serve = async (): Promise<void> => {
   const settings = readSettings(process.env);
-  const mailer = createSmtpMailer(settings.smtpUrl, settings.mailFrom);
   const server = await createServer({
     settings,
-    mailer,
     clock: systemClock,
     consoleDir: join(import.meta.dirname, '../web'),
-    uploadWorkerPath: join(import.meta.dirname, 'uploadWorker.mjs'),
+    serviceFactory: createThreadedServiceFactory(import.meta.dirname),
   });
 
   const drain = async (): Promise<void> => {
@@ -26,7 +24,6 @@ const serve = async (): Promise<void> => {
     // What is still open by then was never acknowledged, so its sender retries.
     setTimeout(() => process.exit(), DRAIN_MS).unref();
     await server.close();
-    mailer.close();
   };
   process.on('SIGTERM', drain).on('SIGINT', drain);
 

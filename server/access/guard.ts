@@ -11,16 +11,16 @@ import {
 } from './callers';
 import type {Access, EventAccess} from './rules';
 import {sessionOfTicket} from './tickets';
-import {bearerHash} from './tokens';
+import {getBearerToken, hashToken} from './tokens';
 
 type Unchecked = Record<string, unknown>;
 
 const admitBearer = (request: FastifyRequest): void => {
-  const tokenHash = bearerHash(request);
-  if (!tokenHash) {
+  const token = getBearerToken(request);
+  if (!token) {
     throw notJoined();
   }
-  request.tokenHash = tokenHash;
+  request.token = token;
 };
 
 const admitParticipant = async (
@@ -28,6 +28,7 @@ const admitParticipant = async (
   {db}: Foundation,
 ): Promise<void> => {
   admitBearer(request);
+  request.tokenHash = hashToken(request.token);
   const participant = await findParticipantCaller(db, request.tokenHash);
   if (!participant) {
     throw notJoined();
@@ -35,16 +36,25 @@ const admitParticipant = async (
   request.participant = participant;
 };
 
-const admitStaff = async (
+const findSessionHash = async (
   request: FastifyRequest,
   {db, clock}: Foundation,
-): Promise<void> => {
+): Promise<Buffer | null> => {
   const {ticket} = request.query as Unchecked;
-  const [path] = request.url.split('?');
-  const tokenHash =
-    typeof ticket === 'string'
-      ? await sessionOfTicket(db, ticket, path, clock.now())
-      : bearerHash(request);
+  if (typeof ticket === 'string') {
+    const [path] = request.url.split('?');
+    return sessionOfTicket(db, ticket, path, clock.now());
+  }
+  const token = getBearerToken(request);
+  return token ? hashToken(token) : null;
+};
+
+const admitStaff = async (
+  request: FastifyRequest,
+  foundation: Foundation,
+): Promise<void> => {
+  const {db, clock} = foundation;
+  const tokenHash = await findSessionHash(request, foundation);
   const staff =
     tokenHash && (await findStaffCaller(db, tokenHash, clock.now()));
   if (!staff) {
@@ -105,7 +115,13 @@ export const guardRoutes = (
   app: FastifyInstance,
   foundation: Foundation,
 ): void => {
-  for (const name of ['tokenHash', 'participant', 'staff', 'assignment']) {
+  for (const name of [
+    'token',
+    'tokenHash',
+    'participant',
+    'staff',
+    'assignment',
+  ]) {
     app.decorateRequest(name);
   }
   app.addHook('onRoute', ({method, url, config}) => {

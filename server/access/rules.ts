@@ -24,7 +24,9 @@ declare module 'fastify' {
     access?: Access;
   }
   interface FastifyRequest {
-    /** On every route that is not public. */
+    /** Under `tokenCheckedByHandler` and `anyParticipant`. */
+    token: string;
+    /** On every route whose token the guard has checked. */
     tokenHash: Buffer;
     /** Under `anyParticipant`. */
     participant: ParticipantCaller;
@@ -42,7 +44,7 @@ export const anyone: Rule = {access: 'public'};
 export const anyParticipant: Rule = {access: 'participant'};
 export const anyStaff: Rule = {access: 'staff'};
 
-/** For a handler that looks `request.tokenHash` up in its own transaction. */
+/** For a handler that looks `request.token` up in its own transaction. */
 export const tokenCheckedByHandler: Rule = {access: 'bearer'};
 
 export const staffOf = (subject: Subject): Rule => ({

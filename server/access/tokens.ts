@@ -3,12 +3,11 @@ import type {FastifyRequest} from 'fastify';
 
 export const newToken = (): string => randomBytes(32).toString('base64url');
 
+export const hashTokenToHex = (token: string): string => hash('sha256', token);
+
 /** Only this is stored, so a copy of the database signs nobody in. */
 export const hashToken = (token: string): Buffer =>
-  // Buffer.from() uses the buffer pool, so this is faster than the 'buffer' encoding.
-  Buffer.from(hash('sha256', token), 'hex');
+  Buffer.from(hashTokenToHex(token), 'hex');
 
-export const bearerHash = (request: FastifyRequest): Buffer | null => {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '');
-  return token && hashToken(token[1]);
-};
+export const getBearerToken = (request: FastifyRequest): string | undefined =>
+  /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];

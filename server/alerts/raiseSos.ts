@@ -5,6 +5,7 @@ import {notJoined} from '../access/callers';
 import type {Foundation} from '../context';
 import type {Db} from '../db/database';
 import {writeLog} from '../incidentLog/writeLog';
+import {queueUrgentMail} from '../mail/outbox';
 import {eventClosed} from '../tracking/eventClosed';
 import {alertLogText} from '../tracking/logTexts';
 import {runnerStateOf} from '../tracking/runnerRows';
@@ -123,7 +124,7 @@ const takeNewerPlace = async (
 /** `db` must be a pool that nothing else uses. */
 export const createSosDesk = (
   db: Db,
-  {clock, log, outbox, push, settings}: Foundation,
+  {clock, log, background, push, settings}: Foundation,
 ): ((tokenHash: Buffer, call: SosRequest) => Promise<Alert>) => {
   const notices = new RateLimiterMemory({
     points: NOTICES_PER_MINUTE,
@@ -154,8 +155,9 @@ export const createSosDesk = (
       const happening = alertId === earlier?.id ? 'raised again' : 'raised';
       const text = alertLogText('sos', happening);
       await writeLog(trx, now, [{eventId, participantId, kind: 'alert', text}]);
-      await outbox.queue(
+      await queueUrgentMail(
         trx,
+        now,
         staff.map(({email}) => sosMail(caller, settings.publicUrl, email)),
       );
     }
@@ -182,7 +184,7 @@ export const createSosDesk = (
         return {caller: locked, ...(await record(trx, locked, call))};
       });
     if (isNews) {
-      outbox.wake();
+      void background.wakeMailLane('urgent');
       for (const {id} of caller.staff) {
         void pushTo(id, caller, alertId);
       }

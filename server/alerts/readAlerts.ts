@@ -1,5 +1,5 @@
 import type {ExpressionBuilder, Expression, SqlBool} from 'kysely';
-import type {Alert} from '../../core/api/alerts';
+import type {Alert, AlertState} from '../../core/api/alerts';
 import type {Db, Tables} from '../db/database';
 import {inTurns} from '../inTurns';
 
@@ -78,10 +78,7 @@ export const readUnresolvedAlerts = (
     eb(`alerts.${owner}`, '=', id).and('alerts.resolvedAt', 'is', null),
   );
 
-export const readLastResolvedAlerts = (
-  db: Db,
-  eventId: number,
-): Promise<Alert[]> =>
+const readLastResolvedAlerts = (db: Db, eventId: number): Promise<Alert[]> =>
   readAlerts(db, eb =>
     eb(
       'alerts.id',
@@ -96,3 +93,16 @@ export const readLastResolvedAlerts = (
         .limit(RESOLVED_LISTED),
     ),
   );
+
+/** Returns `{items: Alert[]}` as JSON. Without `state`, it lists the unresolved alerts. */
+export const readAlertListJson = async (
+  db: Db,
+  eventId: number,
+  state?: AlertState,
+): Promise<Buffer> => {
+  const alerts = await (state === 'resolved'
+    ? readLastResolvedAlerts(db, eventId)
+    : readUnresolvedAlerts(db, 'eventId', eventId));
+  const items = alerts.filter(alert => !state || alert.state === state);
+  return Buffer.from(JSON.stringify({items}));
+};

@@ -7,21 +7,21 @@ import {
 import {listOf} from '../../core/api/common';
 import {SECOND_MS} from '../../core/clock';
 import {staffOf, tokenCheckedByHandler} from '../access/rules';
+import {hashToken} from '../access/tokens';
 import type {Feature} from '../context';
 import {openDatabase, openPool} from '../db/database';
-import {jsonInTurns, sendJson} from '../http/jsonInTurns';
 import {eventIdQuery, idParams} from '../http/schemas';
+import {sendJson} from '../http/sendJson';
 import {answerAlert} from './answerAlert';
 import {locateSos} from './locateSos';
 import {createSosDesk} from './raiseSos';
-import {readLastResolvedAlerts, readUnresolvedAlerts} from './readAlerts';
 
 const SOS_CONNECTIONS = 2;
 /** Under the 10 s after which a phone sends its SOS again. */
 const DATABASE_PATIENCE_MS = 8 * SECOND_MS;
 
 export const alertRoutes: Feature = async (app, context) => {
-  const {db, clock, settings} = context;
+  const {db, clock, settings, background} = context;
   const sosDb = openDatabase(
     openPool(settings.databaseUrl, SOS_CONNECTIONS, DATABASE_PATIENCE_MS),
   );
@@ -38,8 +38,8 @@ export const alertRoutes: Feature = async (app, context) => {
         response: {200: alert},
       },
     },
-    async ({tokenHash, body, log}) => {
-      const sos = await raiseSos(tokenHash, body);
+    async ({token, body, log}) => {
+      const sos = await raiseSos(hashToken(token), body);
       if (body.lat !== undefined) {
         // Not awaited: the response must not wait for an upload's row lock.
         locateSos(context, sos).catch(err =>
@@ -64,13 +64,8 @@ export const alertRoutes: Feature = async (app, context) => {
         response: {200: listOf(alert)},
       },
     },
-    async ({query: {eventId, state}}, reply) => {
-      const alerts = await (state === 'resolved'
-        ? readLastResolvedAlerts(db, eventId)
-        : readUnresolvedAlerts(db, 'eventId', eventId));
-      const items = alerts.filter(each => !state || each.state === state);
-      await sendJson(reply, await jsonInTurns({items}));
-    },
+    async ({query: {eventId, state}}, reply) =>
+      sendJson(reply, await background.readAlerts(eventId, state)),
   );
 
   app.patch(

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import type {CodeMailProgress} from '../../core/api/participants';
 import type {Db} from '../db/database';
-import {KEEP_TRYING_MS} from '../mail/outbox';
+import {MAIL_TTL_MS} from '../mail/outbox';
 
 const MAX_LISTED_FAILURES = 1000;
 
@@ -14,7 +14,7 @@ export const queueCodeMails = async (
 ): Promise<void> => {
   await sql`
     insert into mail_outbox (lane, participant_id, due_at, expires_at)
-    select 'codes', id, ${new Date(now)}, ${new Date(now + KEEP_TRYING_MS)}
+    select 'codes', id, ${new Date(now)}, ${new Date(now + MAIL_TTL_MS)}
     from participants
     where event_id = ${eventId} and email <> '' and code is not null
       and ${named ? sql`id = any(${named})` : sql`true`}

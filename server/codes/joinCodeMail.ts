@@ -4,12 +4,12 @@ import type {Foundation} from '../context';
 import {writeCodeLetter} from '../mail/codeLetter';
 import {MailRefused} from '../mail/mailer';
 import type {Mail} from '../mail/mailer';
-import type {QueuedMail} from '../mail/outbox';
+import type {QueuedMail} from '../mail/delivery';
 import {joinLink} from '../pages/JoinPage';
 
 /** Written as it is sent, so that a correction made meanwhile is in it. */
 export const joinCodeMail = async (
-  {db, settings}: Foundation,
+  {db, settings}: Pick<Foundation, 'db' | 'settings'>,
   {participantId}: QueuedMail,
 ): Promise<Mail> => {
   const {name, bib, email, code, eventName, status, startsAt, timeZone} =

@@ -8,20 +8,13 @@ import {
 import {organiserOf} from '../access/rules';
 import type {Feature} from '../context';
 import {insistNotClosed} from '../events/readEvents';
-import {sendLongList} from '../http/longList';
 import {idParams} from '../http/schemas';
+import {sendJson} from '../http/sendJson';
 import {participantsOfEvent} from '../participants/belonging';
-import {pageOfField} from '../participants/readParticipants';
 import {queueCodeMails, readCodeMailProgress} from './codeMailing';
 import {generateCodes} from './generateCodes';
-import {joinCodeMail} from './joinCodeMail';
 
-export const codeRoutes: Feature = async (app, context) => {
-  const {db, clock, outbox} = context;
-  const lane = outbox.openLane('codes', queued =>
-    joinCodeMail(context, queued),
-  );
-
+export const codeRoutes: Feature = async (app, {db, clock, background}) => {
   app.get(
     '/events/:id/codes',
     {
@@ -32,15 +25,8 @@ export const codeRoutes: Feature = async (app, context) => {
         response: {200: listOf(codeRow)},
       },
     },
-    ({params}, reply) =>
-      sendLongList(reply, {
-        readPage: page =>
-          pageOfField(db, params.id, page)
-            .select('p.code')
-            .where('p.code', 'is not', null)
-            .execute(),
-        toItem: ({id, code}) => [String(id), code],
-      }),
+    async ({params}, reply) =>
+      sendJson(reply, await background.readCodes(params.id)),
   );
 
   app.post(
@@ -74,7 +60,7 @@ export const codeRoutes: Feature = async (app, context) => {
         (await participantsOfEvent(db, eventId, participantIds));
       await generateCodes(db, eventId);
       await queueCodeMails(db, eventId, named, clock.now());
-      lane.wake();
+      void background.wakeMailLane('codes');
       return readCodeMailProgress(db, eventId);
     },
   );

@@ -4,12 +4,11 @@ import {
   checkpointInput,
   passage,
 } from '../../core/api/checkpoints';
-import type {Passage} from '../../core/api/checkpoints';
 import {listOf} from '../../core/api/common';
 import {organiserOf, staffOf} from '../access/rules';
 import type {Feature} from '../context';
-import {sendLongList} from '../http/longList';
 import {idParams, noContent} from '../http/schemas';
+import {sendJson} from '../http/sendJson';
 import {changeSetup} from './changeSetup';
 import {
   addCheckpoint,
@@ -19,7 +18,7 @@ import {
 } from './checkpoints';
 
 export const checkpointRoutes: Feature = async (app, context) => {
-  const {db} = context;
+  const {db, background} = context;
 
   app.get(
     '/events/:id/checkpoints',
@@ -105,21 +104,7 @@ export const checkpointRoutes: Feature = async (app, context) => {
         response: {200: listOf(passage)},
       },
     },
-    ({params}, reply) =>
-      sendLongList(reply, {
-        readPage: ({afterId, limit}) =>
-          db
-            .selectFrom('passages')
-            .select(['participantId as id', 'passedAt'])
-            .where('checkpointId', '=', params.id)
-            .where('participantId', '>', afterId)
-            .orderBy('participantId')
-            .limit(limit)
-            .execute(),
-        toItem: ({id, passedAt}): Passage => ({
-          participantId: String(id),
-          passedAt: passedAt.toISOString(),
-        }),
-      }),
+    async ({params}, reply) =>
+      sendJson(reply, await background.readPassages(params.id)),
   );
 };

@@ -8,12 +8,16 @@ const NETWORK_CODES =
 const DRIVER_MESSAGES =
   /Connection terminated|timeout exceeded when trying to connect|not queryable|Query read timeout|after calling end on the pool/;
 
+/** Stands for an error in a worker thread for which `isDatabaseAway` was true. */
+export class DatabaseUnavailableError extends Error {}
+
 /** Whether the same request may well succeed in a moment. */
 export const isDatabaseAway = (error: unknown): boolean => {
   const {code = '', message = '', syscall} = error as NodeJS.ErrnoException;
   return error instanceof DatabaseError
     ? PASSING_STATES.test(code)
-    : syscall === 'connect' ||
+    : error instanceof DatabaseUnavailableError ||
+        syscall === 'connect' ||
         NETWORK_CODES.test(code) ||
         DRIVER_MESSAGES.test(message);
 };

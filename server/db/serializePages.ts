@@ -6,7 +6,7 @@ export type PageReader<Row> = (
   limit: number,
 ) => Promise<Row[]>;
 
-/** Small enough that serialising one page does not delay an SOS. */
+/** Small enough that serialising one page does not delay the live markers. */
 const PAGE_SIZE = 1500;
 
 /** Serialises each non-empty page while PostgreSQL reads the next. */

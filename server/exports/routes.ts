@@ -1,27 +1,35 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {organiserOf, staffOf} from '../access/rules';
 import type {Feature} from '../context';
-import {readEvent} from '../events/readEvents';
 import {idParams} from '../http/schemas';
 import {readParticipant} from '../participants/readParticipants';
-import {asAttachment, sendCsv} from './sendCsv';
-import {createCodeSheet, createLogSheet, createRollCallSheet} from './sheets';
-import type {SheetOf} from './sheets';
+import type {ExportName} from './readCsvExport';
 import {trailGpx} from './trailGpx';
 
-export const exportRoutes: Feature = async (app, {db}) => {
-  const exporting =
-    <Row>(name: string, sheetOf: SheetOf<Row>) =>
+const setAttachmentHeaders = (
+  reply: FastifyReply,
+  fileName: string,
+  type: string,
+): void => {
+  reply
+    .type(`${type}; charset=utf-8`)
+    .header('content-disposition', `attachment; filename="${fileName}"`);
+};
+
+export const exportRoutes: Feature = async (app, {db, background}) => {
+  const createCsvHandler =
+    (name: ExportName) =>
     async (
       {assignment}: FastifyRequest,
       reply: FastifyReply,
-    ): Promise<void> => {
-      const event = await readEvent(db, assignment.eventId);
-      await sendCsv(
+    ): Promise<Uint8Array> => {
+      const csv = await background.readCsvExport(name, assignment);
+      setAttachmentHeaders(
         reply,
-        `${name}-event-${event.id}.csv`,
-        sheetOf(db, assignment, event),
+        `${name}-event-${assignment.eventId}.csv`,
+        'text/csv',
       );
+      return csv;
     };
 
   app.get(
@@ -30,7 +38,7 @@ export const exportRoutes: Feature = async (app, {db}) => {
       config: organiserOf('event'),
       schema: {summary: 'Export the codes', params: idParams},
     },
-    exporting('codes', createCodeSheet),
+    createCsvHandler('codes'),
   );
 
   app.get(
@@ -39,7 +47,7 @@ export const exportRoutes: Feature = async (app, {db}) => {
       config: staffOf('event'),
       schema: {summary: 'Export the roll call', params: idParams},
     },
-    exporting('roll-call', createRollCallSheet),
+    createCsvHandler('roll-call'),
   );
 
   app.get(
@@ -51,7 +59,7 @@ export const exportRoutes: Feature = async (app, {db}) => {
         params: idParams,
       },
     },
-    exporting('incident-log', createLogSheet),
+    createCsvHandler('incident-log'),
   );
 
   app.get(
@@ -68,7 +76,7 @@ export const exportRoutes: Feature = async (app, {db}) => {
         .where('participantId', '=', params.id)
         .orderBy('seq')
         .execute();
-      asAttachment(
+      setAttachmentHeaders(
         reply,
         `trail-${bib.replace(/\W/g, '_')}.gpx`,
         'application/gpx+xml',

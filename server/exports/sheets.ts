@@ -5,15 +5,20 @@ import {toEventLocalMs} from '../../core/format';
 import {isStillOut} from '../../core/rules/raceStatus';
 import type {Assignment} from '../access/rules';
 import type {Db} from '../db/database';
+import type {PageReader} from '../db/serializePages';
 import {readLog} from '../incidentLog/readLog';
 import {
   pageOfField,
   readParticipantRows,
   toParticipant,
 } from '../participants/readParticipants';
-import type {Sheet} from './sendCsv';
 
-export type SheetOf<Row> = (
+export type Sheet<Row> = {
+  columns: Record<string, (row: Row) => string | number | null | undefined>;
+  readPage: PageReader<Row>;
+};
+
+type SheetOf<Row> = (
   db: Db,
   viewer: Assignment,
   event: RaceEvent,

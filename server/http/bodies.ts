@@ -1,28 +1,17 @@
 import type {FastifyInstance} from 'fastify';
 import {ApiError} from './errors';
 
-declare module 'fastify' {
-  interface FastifyRequest {
-    /** The JSON text that `body` was parsed from. */
-    bodyJson: string;
-  }
-}
-
 export const MAX_JSON_BYTES = 256 * 1024;
 
 /** Bodies are JSON. An empty one counts as `{}`, whatever type it claims. */
 export const acceptJson = (app: FastifyInstance): void => {
   const parseJson = app.getDefaultJsonParser('remove', 'remove');
-  app.decorateRequest('bodyJson', '');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
     'application/json',
     {parseAs: 'string'},
-    (request, body, done) => {
-      // trimStart() also removes a byte-order mark, which JSON.parse() rejects.
-      request.bodyJson = body.trimStart();
-      return body ? parseJson(request, body, done) : done(null);
-    },
+    (request, body, done) =>
+      body ? parseJson(request, body, done) : done(null),
   );
   app.addContentTypeParser('*', {parseAs: 'buffer'}, (_request, body, done) =>
     done(
@@ -33,6 +22,22 @@ export const acceptJson = (app: FastifyInstance): void => {
   );
   app.addHook('preValidation', (request, _reply, done) => {
     request.body ??= {};
+    done();
+  });
+};
+
+/** The routes of this plugin get their JSON body as a string. */
+export const acceptUnparsedJson = (scope: FastifyInstance): void => {
+  scope.removeContentTypeParser('application/json');
+  scope.addContentTypeParser(
+    'application/json',
+    {parseAs: 'string'},
+    (_request, body, done) => done(null, body),
+  );
+  scope.addHook('preValidation', (request, _reply, done) => {
+    if (typeof request.body !== 'string') {
+      request.body = '';
+    }
     done();
   });
 };

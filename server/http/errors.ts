@@ -37,6 +37,20 @@ export const unavailable = (): ApiError =>
     {retryAfterS: 5},
   );
 
+/** `field` is the dotted path of the invalid value, or empty for the whole body. */
+export const createSchemaError = (
+  message: string | undefined,
+  field: string,
+): ApiError =>
+  new ApiError(
+    400,
+    'invalid',
+    field ? `${message} (${field}).` : `${message}.`,
+  );
+
+export const createSyntaxError = (message: string): ApiError =>
+  new ApiError(400, 'invalid', `The request cannot be read: ${message}.`);
+
 const sizeInWords = (bytes: number): string =>
   bytes < 2 ** 20
     ? `${Math.round(bytes / 2 ** 10)} KB`
@@ -53,22 +67,14 @@ const asRefusal = (
   if (hasZodFastifySchemaValidationErrors(error)) {
     const [first] = error.validation;
     const field = first.instancePath.slice(1).replaceAll('/', '.');
-    return new ApiError(
-      400,
-      'invalid',
-      field ? `${first.message} (${field}).` : `${first.message}.`,
-    );
+    return createSchemaError(first.message, field);
   }
   if (statusCode === 413) {
     const limit = sizeInWords(request.routeOptions.bodyLimit);
     return new ApiError(413, 'too_large', `Send at most ${limit}.`);
   }
   if (statusCode < 500) {
-    return new ApiError(
-      400,
-      'invalid',
-      `The request cannot be read: ${message}.`,
-    );
+    return createSyntaxError(message);
   }
   if (isLostRace(error)) {
     return conflict(

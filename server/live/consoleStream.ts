@@ -1,3 +1,4 @@
+import {isUint8Array} from 'node:util/types';
 import type {FastifyReply} from 'fastify';
 import type {LiveEvents} from '../../core/api/live';
 import {isMoment} from './moment';
@@ -16,9 +17,9 @@ export type Frame = Buffer;
 
 export const frameOf = <Name extends keyof LiveEvents>(
   name: Name,
-  data: LiveEvents[Name] | Buffer,
+  data: LiveEvents[Name] | Uint8Array,
 ): Frame =>
-  Buffer.isBuffer(data)
+  isUint8Array(data)
     ? Buffer.concat([
         Buffer.from(`event: ${name}\ndata: `),
         data,

@@ -2,27 +2,21 @@ import {SECOND_MS} from '../../core/clock';
 import type {Clock} from '../../core/clock';
 import {readAlerts} from '../alerts/readAlerts';
 import type {Db} from '../db/database';
-import {inTurns} from '../inTurns';
+import type {BackgroundService} from '../workers/backgroundService';
 import {dispatchOf, frameOf} from './consoleStream';
 import type {ConsoleStream, Frame} from './consoleStream';
 import {changedBetween} from './moment';
 import type {Moment} from './moment';
 import {oneAtATime} from './oneAtATime';
-import {
-  readChangedTopics,
-  readMarkers,
-  readPresent,
-  readSnapshotJson,
-} from './readLive';
+import {readChangedTopics, readPresent} from './readLive';
 import type {Present} from './readLive';
 
-/** News has connections of its own, so an SOS never waits for markers. */
-export type FeedSources = {markersDb: Db; newsDb: Db; clock: Clock};
+/** `background` reads markers on its own connections, so an SOS never waits for them. */
+export type FeedSources = {db: Db; background: BackgroundService; clock: Clock};
 
 const PING_MS = 5 * SECOND_MS;
 /** A stream that cannot be kept up to date ends, so that its console says so. */
 const MAX_UNSERVED_MS = 10 * SECOND_MS;
-const ROWS_PER_FRAME = 8000;
 
 /** Streams that have been told up to the same moment share one reading. */
 const byMoment = (
@@ -53,15 +47,13 @@ export class Feed {
   ) {}
 
   readonly snapshot = oneAtATime(() =>
-    readSnapshotJson(this.sources.markersDb, this.eventId, this.sources.clock),
+    this.sources.background.readSnapshot(this.eventId),
   );
 
   /** Markers, pings, and the snapshot for streams that have just opened. */
   readonly sendMarkers = oneAtATime(async () => {
-    const {markersDb, clock} = this.sources;
-    const {era, moment, streams} = await this.admit(markersDb, [
-      ...this.streams,
-    ]);
+    const {clock} = this.sources;
+    const {era, moment, streams} = await this.admit([...this.streams]);
     for (const [since, group] of byMoment(streams, 'markers')) {
       const markers = dispatchOf(await this.markerFrames(since));
       group.forEach(stream => stream.send(markers, {markers: moment}));
@@ -89,7 +81,7 @@ export class Feed {
   /** Alerts, and what to read again. */
   readonly sendNews = oneAtATime(async () => {
     const opened = [...this.streams].filter(stream => stream.bookmark);
-    const {moment, streams} = await this.admit(this.sources.newsDb, opened);
+    const {moment, streams} = await this.admit(opened);
     for (const [since, group] of byMoment(streams, 'news')) {
       const news = dispatchOf(await this.newsFrames(since, moment));
       group.forEach(stream => stream.send(news, {news: moment}));
@@ -110,11 +102,10 @@ export class Feed {
 
   /** Comes before every sending, so staff who have lost access get nothing newer. */
   private async admit(
-    db: Db,
     asking: ConsoleStream[],
   ): Promise<Present & {streams: ConsoleStream[]}> {
     const present = await readPresent(
-      db,
+      this.sources.db,
       this.eventId,
       asking.map(stream => stream.session),
       this.sources.clock.now(),
@@ -131,24 +122,22 @@ export class Feed {
   }
 
   private async markerFrames(since: Moment): Promise<Frame[]> {
-    const {markersDb, clock} = this.sources;
-    const changed = await readMarkers(markersDb, this.eventId, clock, since);
-    const frames: Frame[] = [];
-    for await (const rows of inTurns(changed.rows, ROWS_PER_FRAME)) {
-      frames.push(frameOf('markers', {origin: changed.origin, rows}));
-    }
-    return frames;
+    const pages = await this.sources.background.readMarkerPages(
+      this.eventId,
+      since,
+    );
+    return pages.map(page => frameOf('markers', page));
   }
 
   private async newsFrames(since: Moment, upTo: Moment): Promise<Frame[]> {
-    const {newsDb} = this.sources;
+    const {db} = this.sources;
     const [alerts, topics] = await Promise.all([
-      readAlerts(newsDb, eb =>
+      readAlerts(db, eb =>
         eb('alerts.eventId', '=', this.eventId).and(
           changedBetween('alerts', since, upTo),
         ),
       ),
-      readChangedTopics(newsDb, this.eventId, since, upTo),
+      readChangedTopics(db, this.eventId, since, upTo),
     ]);
     const sosFirst = alerts
       .reverse()

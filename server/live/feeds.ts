@@ -1,30 +1,28 @@
 import {SECOND_MS} from '../../core/clock';
 import type {Foundation} from '../context';
-import {openDatabase, openPool} from '../db/database';
-import type {Db} from '../db/database';
 import {isDatabaseAway} from '../db/failures';
 import {listenForChanges} from './changeBus';
 import type {ConsoleStream} from './consoleStream';
 import {Feed} from './feed';
+import {openFeedDatabase} from './readLive';
 
 export type Feeds = {
   follow(eventId: number, stream: ConsoleStream): void;
-  snapshot(eventId: number): Promise<Buffer>;
+  snapshot(eventId: number): Promise<Uint8Array>;
   /** Ends every stream, and any that opens later. */
   endStreams(): void;
   close(): Promise<void>;
 };
 
 const MARKERS_MS = SECOND_MS;
-const DATABASE_PATIENCE_MS = 10 * SECOND_MS;
 
 export const createFeeds = (foundation: Foundation): Feeds => {
-  const {settings, clock, jobs, log} = foundation;
-  const connect = (): Db =>
-    openDatabase(
-      openPool(settings.databaseUrl, 2, DATABASE_PATIENCE_MS, '-c jit=off'),
-    );
-  const sources = {markersDb: connect(), newsDb: connect(), clock};
+  const {settings, clock, jobs, log, background} = foundation;
+  const sources = {
+    db: openFeedDatabase(settings.databaseUrl),
+    clock,
+    background,
+  };
   const feeds = new Map<number, Feed>();
   let isEnding = false;
 
@@ -76,11 +74,7 @@ export const createFeeds = (foundation: Foundation): Feeds => {
       feeds.forEach(feed => feed.streams.forEach(stream => stream.end()));
     },
     close: async () => {
-      await Promise.all([
-        bus.close(),
-        sources.markersDb.destroy(),
-        sources.newsDb.destroy(),
-      ]);
+      await Promise.all([bus.close(), sources.db.destroy()]);
     },
   };
 };

@@ -3,15 +3,15 @@ import {packRunner} from '../../core/api/live';
 import type {
   LiveEvents,
   LiveOrigin,
-  LiveRow,
   LiveRows,
   LiveRunner,
   LiveTopic,
 } from '../../core/api/live';
+import {SECOND_MS} from '../../core/clock';
 import type {Clock} from '../../core/clock';
 import {readUnresolvedAlerts} from '../alerts/readAlerts';
+import {openDatabase, openPool} from '../db/database';
 import type {Db} from '../db/database';
-import {jsonInTurns} from '../http/jsonInTurns';
 import {inTurns} from '../inTurns';
 import {changedBetween} from './moment';
 import type {Moment} from './moment';
@@ -27,6 +27,14 @@ type Fix = NonNullable<LiveRunner['fix']>;
 type RunnerRow = Omit<LiveRunner, 'fix'> & (Fix | {at: null});
 
 const ORIGIN_SAMPLE = 101;
+const ROWS_PER_PAGE = 8000;
+const POOL_CONNECTIONS = 2;
+const DATABASE_TIMEOUT_MS = 10 * SECOND_MS;
+
+export const openFeedDatabase = (databaseUrl: string): Db =>
+  openDatabase(
+    openPool(databaseUrl, POOL_CONNECTIONS, DATABASE_TIMEOUT_MS, '-c jit=off'),
+  );
 
 export const readPresent = async (
   db: Db,
@@ -61,7 +69,7 @@ const originOf = (runners: RunnerRow[], now: number): LiveOrigin => {
 };
 
 /** Every participant's row, or those that have changed since a moment. */
-export const readMarkers = async (
+const readMarkers = async (
   db: Db,
   eventId: number,
   clock: Clock,
@@ -76,20 +84,31 @@ export const readMarkers = async (
   `.execute(db.withoutPlugins());
 
   const origin = originOf(runners, clock.now());
-  const rows: LiveRow[] = [];
-  for await (const slice of inTurns(runners, 20_000)) {
-    for (const runner of slice) {
-      const {id, state, raceStatus, routeStatus, stale, notMoving} = runner;
-      const fix = runner.at === null ? null : runner;
-      rows.push(
-        packRunner(
-          {id, state, raceStatus, routeStatus, stale, notMoving, fix},
-          origin,
-        ),
-      );
-    }
-  }
+  const rows = runners.map(runner => {
+    const {id, state, raceStatus, routeStatus, stale, notMoving} = runner;
+    const fix = runner.at === null ? null : runner;
+    return packRunner(
+      {id, state, raceStatus, routeStatus, stale, notMoving, fix},
+      origin,
+    );
+  });
   return {origin, rows};
+};
+
+/** Returns the rows that have changed after `since`, as pages of `LiveRows` in JSON. */
+export const readMarkerPagesJson = async (
+  db: Db,
+  eventId: number,
+  clock: Clock,
+  since: Moment,
+): Promise<Buffer[]> => {
+  const changed = await readMarkers(db, eventId, clock, since);
+  const pages: Buffer[] = [];
+  for await (const rows of inTurns(changed.rows, ROWS_PER_PAGE)) {
+    const page: LiveRows = {origin: changed.origin, rows};
+    pages.push(Buffer.from(JSON.stringify(page)));
+  }
+  return pages;
 };
 
 export const readSnapshotJson = async (
@@ -101,7 +120,7 @@ export const readSnapshotJson = async (
     ...(await readMarkers(db, eventId, clock)),
     alerts: await readUnresolvedAlerts(db, 'eventId', eventId),
   };
-  return jsonInTurns(snapshot);
+  return Buffer.from(JSON.stringify(snapshot));
 };
 
 export const readChangedTopics = (

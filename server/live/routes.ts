@@ -1,7 +1,7 @@
 import {staffOf} from '../access/rules';
 import type {Feature} from '../context';
-import {sendJson} from '../http/jsonInTurns';
 import {idParams} from '../http/schemas';
+import {sendJson} from '../http/sendJson';
 import {ConsoleStream} from './consoleStream';
 import {createFeeds} from './feeds';
 

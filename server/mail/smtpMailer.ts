@@ -2,7 +2,7 @@ import {createTransport} from 'nodemailer';
 import {SECOND_MS} from '../../core/clock';
 import {MailRefused} from './mailer';
 import type {Mailer} from './mailer';
-import {MAILS_AT_ONCE} from './outbox';
+import {MAILS_AT_ONCE} from './delivery';
 
 export type SmtpMailer = Mailer & {close(): void};
 

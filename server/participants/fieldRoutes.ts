@@ -1,21 +1,11 @@
 import {z} from 'zod';
 import {listOf} from '../../core/api/common';
-import {participant, raceStatus, rosterRow} from '../../core/api/participants';
+import {participant, rosterRow} from '../../core/api/participants';
 import {readinessRow} from '../../core/api/readiness';
-import type {ReadinessRow} from '../../core/api/readiness';
-import {readinessProblems} from '../../core/readinessProblems';
-import {isStillOut} from '../../core/rules/raceStatus';
 import {staffOf} from '../access/rules';
 import type {Feature} from '../context';
-import {sendJson} from '../http/jsonInTurns';
-import {sendLongList} from '../http/longList';
 import {eventIdQuery, idParams} from '../http/schemas';
-import {
-  pageOfField,
-  readParticipantRows,
-  toParticipant,
-} from './readParticipants';
-import {readRosterJson} from './readRoster';
+import {sendJson} from '../http/sendJson';
 
 const fieldQuery = eventIdQuery.extend({
   out: z
@@ -24,18 +14,7 @@ const fieldQuery = eventIdQuery.extend({
     .describe('Only those who are tracking or still out'),
 });
 
-export const fieldRoutes: Feature = async (app, {db}) => {
-  const trackingOrOut = db
-    .selectFrom('runners')
-    .select('participantId')
-    .where(eb =>
-      eb('phoneState', '=', 'tracking').or(
-        'raceStatus',
-        'in',
-        raceStatus.options.filter(isStillOut),
-      ),
-    );
-
+export const fieldRoutes: Feature = async (app, {background}) => {
   app.get(
     '/participants',
     {
@@ -46,17 +25,8 @@ export const fieldRoutes: Feature = async (app, {db}) => {
         response: {200: listOf(participant)},
       },
     },
-    ({query: {eventId, out}, assignment}, reply) =>
-      sendLongList(reply, {
-        readPage: page =>
-          readParticipantRows(
-            pageOfField(db, eventId, page).$if(out, field =>
-              field.where('p.id', 'in', trackingOrOut),
-            ),
-            page.afterId,
-          ),
-        toItem: row => toParticipant(row, assignment.role),
-      }),
+    async ({query, assignment}, reply) =>
+      sendJson(reply, await background.readParticipants(assignment, query.out)),
   );
 
   app.get(
@@ -70,7 +40,7 @@ export const fieldRoutes: Feature = async (app, {db}) => {
       },
     },
     async ({params}, reply) =>
-      sendJson(reply, await readRosterJson(db, params.id)),
+      sendJson(reply, await background.readRoster(params.id)),
   );
 
   app.get(
@@ -83,24 +53,7 @@ export const fieldRoutes: Feature = async (app, {db}) => {
         response: {200: listOf(readinessRow)},
       },
     },
-    ({params}, reply) =>
-      sendLongList(reply, {
-        readPage: page =>
-          pageOfField(db, params.id, page)
-            .leftJoin('readiness', join =>
-              join
-                .onRef('readiness.participantId', '=', 'p.id')
-                // The planner does not infer this bound from the one on p.id.
-                .on('readiness.participantId', '>', page.afterId),
-            )
-            .select(['report', 'reportedAt'])
-            .where('tokenHash', 'is not', null)
-            .execute(),
-        toItem: ({id, report, reportedAt}): ReadinessRow => [
-          String(id),
-          reportedAt?.toISOString() ?? null,
-          report ? readinessProblems(report).map(({kind}) => kind) : [],
-        ],
-      }),
+    async ({params}, reply) =>
+      sendJson(reply, await background.readReadiness(params.id)),
   );
 };

@@ -4,8 +4,8 @@ import type {Participant} from '../../core/api/participants';
 import type {StaffRole} from '../../core/api/staff';
 import {markerOf} from '../../core/rules/marker';
 import type {Db, Tables} from '../db/database';
+import type {ListPage} from '../db/serializeList';
 import {notFound} from '../http/errors';
-import type {ListPage} from '../http/longList';
 
 type ParticipantQuery = SelectQueryBuilder<
   Tables & {p: Tables['participants']},

@@ -6,6 +6,7 @@ import type {StaffCaller} from '../access/rules';
 import {hashToken} from '../access/tokens';
 import type {Foundation} from '../context';
 import type {Db} from '../db/database';
+import {queueUrgentMail} from '../mail/outbox';
 import {signInMail} from './signInMail';
 
 const CODE_MS = SIGN_IN_CODE_MINUTES * MINUTE_MS;
@@ -23,7 +24,7 @@ const lockStaff = (db: Db, id: number): Promise<unknown> =>
 
 /** Earlier codes stay valid, so a stranger who asks for one cancels nothing. */
 export const mailSignInCode = async (
-  {db, clock, outbox}: Foundation,
+  {db, clock, background}: Foundation,
   staff: StaffCaller,
   network: string,
 ): Promise<void> => {
@@ -52,9 +53,14 @@ export const mailSignInCode = async (
         expiresAt: new Date(clock.now() + CODE_MS),
       })
       .execute();
-    await outbox.queue(trx, [signInMail(staff.email, code)], CODE_MS);
+    await queueUrgentMail(
+      trx,
+      clock.now(),
+      [signInMail(staff.email, code)],
+      CODE_MS,
+    );
   });
-  outbox.wake();
+  void background.wakeMailLane('urgent');
 };
 
 /**

@@ -7,7 +7,11 @@ const POLL_INTERVAL_MS = SECOND_MS;
  * Finishes what `tracking.closeEvent` left, one batch per transaction. Locking a whole
  * field at once would stall other events, whose uploads share transactions with it.
  */
-export const startEventClosingJob = ({db, jobs, tracking}: Context): void => {
+export const startEventClosingJob = ({
+  db,
+  jobs,
+  tracking,
+}: Pick<Context, 'db' | 'jobs' | 'tracking'>): void => {
   jobs.every('event closing', POLL_INTERVAL_MS, () =>
     db.transaction().execute(async trx => {
       const pending = await trx

@@ -6,7 +6,8 @@ import {inTurns} from '../inTurns';
 /** Each lane has its own queue and connections, so neither waits for the other. */
 export type LaneName = 'live' | 'backlog';
 
-export type Queued = {phone: string; lane: LaneName; points: number};
+/** `token` identifies the phone. Neither it nor `bodyJson` has been validated. */
+export type Queued = {token: string; lane: LaneName; bodyJson: string};
 
 /** Stores a group in one transaction. An error in place of an answer refuses that upload alone. */
 export type Commit<Upload, Answer> = (
@@ -23,7 +24,8 @@ type QueueEntry<Upload, Answer> = {
 export const GROUPS_PER_LANE = 3;
 /** An SOS takes a dozen event loop iterations to reach a console, so each must be short. */
 const RESPONSES_PER_ITERATION = {live: 20, backlog: 6};
-const MAX_GROUP_POINTS = 1000;
+/** About 1,000 points. */
+const MAX_GROUP_BODY_LENGTH = 128 * 1024;
 const MAX_GROUP_UPLOADS = 200;
 /** While a group is in flight, a smaller one is not worth a transaction of its own. */
 const MIN_CONCURRENT_GROUP_UPLOADS = 110;
@@ -77,9 +79,9 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
   let isDispatchScheduled = false;
 
   const settleEntry = (entry: Entry, result: Answer | Error): void => {
-    const phone = pendingPhones.get(entry.upload.phone)!;
+    const phone = pendingPhones.get(entry.upload.token)!;
     if (--phone.pendingCount === 0) {
-      pendingPhones.delete(entry.upload.phone);
+      pendingPhones.delete(entry.upload.token);
     }
     if (result instanceof Error) {
       entry.reject(result);
@@ -92,13 +94,16 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
     const expiredBefore = performance.now() - MAX_WAIT_MS;
     const group: Entry[] = [];
     const remainingEntries: Entry[] = [];
-    let pointCount = 0;
+    let bodyLength = 0;
     for (const entry of lane.queue) {
-      if (pointCount >= MAX_GROUP_POINTS || group.length >= MAX_GROUP_UPLOADS) {
+      if (
+        bodyLength >= MAX_GROUP_BODY_LENGTH ||
+        group.length >= MAX_GROUP_UPLOADS
+      ) {
         remainingEntries.push(entry);
         continue;
       }
-      const phone = pendingPhones.get(entry.upload.phone)!;
+      const phone = pendingPhones.get(entry.upload.token)!;
       if (phone.inFlightGroup && phone.inFlightGroup !== group) {
         remainingEntries.push(entry);
       } else if (entry.queuedAt < expiredBefore) {
@@ -106,7 +111,7 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
       } else {
         phone.inFlightGroup = group;
         group.push(entry);
-        pointCount += entry.upload.points;
+        bodyLength += entry.upload.bodyJson.length;
       }
     }
     lane.queue = remainingEntries;
@@ -117,8 +122,8 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
     lane.inFlightCount++;
     const uploads = group.map(entry => entry.upload);
     const results = await commitOrBisect(commitByLane[lane.name], uploads);
-    for (const {phone} of uploads) {
-      pendingPhones.get(phone)!.inFlightGroup = null;
+    for (const {token} of uploads) {
+      pendingPhones.get(token)!.inFlightGroup = null;
     }
     for await (const slice of inTurns(
       [...group.entries()],
@@ -150,7 +155,7 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
 
   return upload =>
     new Promise((resolve, reject) => {
-      const phone = pendingPhones.get(upload.phone) ?? {
+      const phone = pendingPhones.get(upload.token) ?? {
         lane: lanes[upload.lane],
         pendingCount: 0,
         inFlightGroup: null,
@@ -160,7 +165,7 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
         throw unavailable();
       }
       phone.pendingCount++;
-      pendingPhones.set(upload.phone, phone);
+      pendingPhones.set(upload.token, phone);
       queue.push({upload, queuedAt: performance.now(), resolve, reject});
       if (queue.length === MIN_CONCURRENT_GROUP_UPLOADS) {
         // The store can work on this group while the remaining sockets are read.

@@ -1,42 +1,46 @@
 import {uploadAnswer, uploadRequest} from '../../core/api/points';
-import {findParticipantCaller, notJoined} from '../access/callers';
 import {tokenCheckedByHandler} from '../access/rules';
 import type {Feature} from '../context';
+import {acceptUnparsedJson} from '../http/bodies';
 import {createAcceptQueueWaiter} from '../http/connections';
-import {startEventClosingJob} from './eventClosing';
+import {JSON_CONTENT_TYPE} from '../http/sendJson';
+import {deserializeError} from '../workers/serializedError';
 import {createGroupCommit} from './groupCommit';
-import {startUploadWorker} from './startUploadWorker';
-import {startSweeper} from './sweeper';
+import type {Commit, Queued} from './groupCommit';
 import {limitUploads} from './uploadLimit';
-import {openUploadStore} from './uploadStore';
-import type {UploadStore} from './uploadStore';
 
-/** A phone that has missed a minute of uploads is still live. */
-const LIVE_POINTS = 5;
+/** About six points, so a phone that has missed a minute of uploads is still live. */
+const MAX_LIVE_BODY_LENGTH = 900;
 /** About ten times a full batch. It bounds the memory of the upload queue. */
 const MAX_UPLOAD_BYTES = 32 * 1024;
 
 export const trackingRoutes: Feature = async (app, context) => {
-  const {settings, clock, db, uploadWorkerPath} = context;
   const waitForAcceptQueue = createAcceptQueueWaiter(app.server);
 
-  const openLane = (): UploadStore['commitGroup'] => {
-    const store = uploadWorkerPath
-      ? startUploadWorker(uploadWorkerPath, settings.databaseUrl)
-      : openUploadStore(settings.databaseUrl, clock);
+  const openLane = (): Commit<Queued, string> => {
+    const store = context.serviceFactory.startUploadStore(context);
     app.addHook('onClose', () => store.close());
     return async uploads => {
-      await waitForAcceptQueue();
-      return store.commitGroup(uploads);
+      const results = await store.commitGroup(
+        uploads.map(({token, bodyJson}) => [token, bodyJson]),
+      );
+      return results.map(result =>
+        typeof result === 'string' ? result : deserializeError(result),
+      );
     };
   };
+  const commitBacklog = openLane();
   const storeUpload = limitUploads(
-    createGroupCommit({live: openLane(), backlog: openLane()}),
+    createGroupCommit({
+      live: openLane(),
+      backlog: uploads =>
+        waitForAcceptQueue().then(() => commitBacklog(uploads)),
+    }),
+    context.clock,
   );
-  startSweeper(context);
-  startEventClosingJob(context);
 
-  app.post(
+  acceptUnparsedJson(app);
+  app.post<{Body: string; Reply: string}>(
     '/points',
     {
       config: tokenCheckedByHandler,
@@ -46,21 +50,15 @@ export const trackingRoutes: Feature = async (app, context) => {
         response: {200: uploadAnswer},
       },
       bodyLimit: MAX_UPLOAD_BYTES,
-      attachValidation: true,
-      // The answer has the schema's type, and checking it again costs every upload.
-      serializerCompiler: () => JSON.stringify,
+      // The upload store parses, validates and serialises, off the HTTP thread.
+      validatorCompiler: () => () => true,
     },
-    async ({body, bodyJson, tokenHash, validationError}) => {
-      if (validationError) {
-        const isJoined = await findParticipantCaller(db, tokenHash);
-        throw isJoined ? validationError : notJoined();
-      }
-      const points = body.items.length;
+    ({token, body}, reply) => {
+      reply.type(JSON_CONTENT_TYPE);
       return storeUpload({
-        phone: tokenHash.toString('hex'),
-        lane: body.latest || points > LIVE_POINTS ? 'backlog' : 'live',
-        points,
-        bodyJson,
+        token,
+        lane: body.length > MAX_LIVE_BODY_LENGTH ? 'backlog' : 'live',
+        bodyJson: body,
       });
     },
   );

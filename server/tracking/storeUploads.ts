@@ -1,19 +1,24 @@
 import {sql} from 'kysely';
 import {LRUCache} from 'lru-cache';
 import type {AlertState} from '../../core/api/alerts';
-import type {UploadAnswer, UploadRequest} from '../../core/api/points';
+import type {UploadAnswer} from '../../core/api/points';
 import {applyUpload, checkUpload} from '../../core/rules/pipeline';
 import type {Fix} from '../../core/rules/pointCheck';
 import {raceStatusOf} from '../../core/rules/raceStatus';
 import {nextDueAt} from '../../core/rules/transitions';
 import type {Clock} from '../../core/clock';
 import {notJoined} from '../access/callers';
+import {hashTokenToHex} from '../access/tokens';
 import type {Db} from '../db/database';
+import {ApiError} from '../http/errors';
+import {serializeError} from '../workers/serializedError';
+import type {SerializedError} from '../workers/serializedError';
 import {asTime, column} from './columns';
 import {eventClosed} from './eventClosed';
-import type {Commit, Queued} from './groupCommit';
 import {isAddressedTo, readAddressedMessages, writeReceipts} from './messages';
 import type {AddressedMessage, Receipt} from './messages';
+import {parseUploadBody} from './parseUploadBody';
+import type {UploadBody} from './parseUploadBody';
 import type {EventRaces, RaceReader} from './races';
 import {
   lockedRunnerColumns,
@@ -24,14 +29,16 @@ import {
 import type {LockedRunner, RunnerChange} from './runnerRows';
 import {writeEffects} from './writeEffects';
 
-/** `phone` is the hash of the token, in hex. */
-export type PhoneUpload = Queued & {
-  /** Valid against `uploadRequest`. Text is cheaper than objects to pass to a worker thread. */
-  bodyJson: string;
-};
+/**
+ * Resolves to the JSON of an `UploadAnswer`, or an error, for each upload. Tuples and
+ * strings are cheaper than objects to copy between threads.
+ */
+export type UploadTransaction = (
+  uploads: [token: string, bodyJson: string][],
+) => Promise<(string | SerializedError)[]>;
 
 type Sender = LockedRunner & {
-  phone: string;
+  tokenHash: string;
   revision: number;
   sos: AlertState | null;
   receivedMessageIds: number[] | null;
@@ -49,14 +56,14 @@ type Writes = {
 };
 
 /** Tokens are checked here, under the lock, so a reset holds at once on every process. */
-const lockSenders = (trx: Db, uploads: PhoneUpload[]): Promise<Sender[]> =>
+const lockSenders = (trx: Db, tokenHashes: string[]): Promise<Sender[]> =>
   lockRunners(
     trx,
     sql<Sender>`
       with senders as materialized (
-        select ${lockedRunnerColumns}, t.phone, p.revision
-        from unnest(${column(uploads, upload => upload.phone)}::text[]) t (phone)
-        join participants p on p.token_hash = decode(t.phone, 'hex')
+        select ${lockedRunnerColumns}, t.hash "tokenHash", p.revision
+        from unnest(${column(tokenHashes, hash => hash)}::text[]) t (hash)
+        join participants p on p.token_hash = decode(t.hash, 'hex')
         join runners r on r.participant_id = p.id
         order by p.id for no key update of r
       ), versions as materialized (
@@ -105,14 +112,13 @@ const writePoints = async (
 
 /** Runs one upload through the rules, adds to `writes`, and returns the response body. */
 const processUpload = (
-  {bodyJson}: PhoneUpload,
+  body: UploadBody,
   sender: Sender,
   event: EventFacts,
   {now, serverTime}: {now: number; serverTime: string},
   writes: Writes,
 ): UploadAnswer => {
   const {id, eventId} = sender;
-  const body: UploadRequest = JSON.parse(bodyJson);
   const checked = checkUpload(body, now);
   const earlier = writes.runners.get(id);
   let state = earlier?.state ?? runnerStateOf(sender.state);
@@ -165,7 +171,7 @@ export const createUploadTransaction = (
   db: Db,
   clock: Clock,
   readRaces: RaceReader,
-): Commit<PhoneUpload, UploadAnswer> => {
+): UploadTransaction => {
   const knownEvents = new LRUCache<number, EventFacts>({max: 200});
 
   const eventOf = async (trx: Db, sender: Sender): Promise<EventFacts> => {
@@ -184,10 +190,11 @@ export const createUploadTransaction = (
 
   return uploads =>
     db.transaction().execute(async trx => {
+      const tokenHashes = uploads.map(([token]) => hashTokenToHex(token));
       const senders = new Map<string, Sender>();
       const events = new Map<number, EventFacts>();
-      for (const sender of await lockSenders(trx, uploads)) {
-        senders.set(sender.phone, sender);
+      for (const sender of await lockSenders(trx, tokenHashes)) {
+        senders.set(sender.tokenHash, sender);
         if (!events.has(sender.eventId)) {
           events.set(sender.eventId, await eventOf(trx, sender));
         }
@@ -196,15 +203,19 @@ export const createUploadTransaction = (
       const now = clock.now();
       const time = {now, serverTime: new Date(now).toISOString()};
       const writes: Writes = {points: [], runners: new Map(), receipts: []};
-      const answers = uploads.map(upload => {
-        const sender = senders.get(upload.phone);
+      const results = uploads.map(([, bodyJson], index) => {
+        const sender = senders.get(tokenHashes[index]);
         if (!sender) {
-          return notJoined();
+          return serializeError(notJoined());
+        }
+        const body = parseUploadBody(bodyJson);
+        if (body instanceof ApiError) {
+          return serializeError(body);
         }
         const event = events.get(sender.eventId)!;
         return event.closed
-          ? eventClosed()
-          : processUpload(upload, sender, event, time, writes);
+          ? serializeError(eventClosed())
+          : JSON.stringify(processUpload(body, sender, event, time, writes));
       });
 
       const changes = [...writes.runners.values()];
@@ -212,6 +223,6 @@ export const createUploadTransaction = (
       await writeRunners(trx, changes);
       await writeEffects(trx, now, changes);
       await writeReceipts(trx, now, writes.receipts);
-      return answers;
+      return results;
     });
 };

@@ -103,7 +103,9 @@ export const sweepDueRunners = async (
   });
 };
 
-export const startSweeper = (context: Context): void => {
+export const startSweeper = (
+  context: Pick<Context, 'db' | 'clock' | 'jobs' | 'tracking'>,
+): void => {
   let lastSuccessAt = -Infinity;
   context.jobs
     .every('sweeper', SWEEP_MS, async () => {

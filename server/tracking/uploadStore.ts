@@ -1,17 +1,15 @@
-import type {UploadAnswer} from '../../core/api/points';
 import {SECOND_MS} from '../../core/clock';
 import type {Clock} from '../../core/clock';
 import {openDatabase, openPool} from '../db/database';
 import {enablePreparedStatements} from '../db/preparedStatements';
 import {GROUPS_PER_LANE} from './groupCommit';
-import type {Commit} from './groupCommit';
 import {createRaceReader} from './races';
 import {createUploadTransaction} from './storeUploads';
-import type {PhoneUpload} from './storeUploads';
+import type {UploadTransaction} from './storeUploads';
 
 /** Stores the upload groups of one lane, on a connection pool of its own. */
 export type UploadStore = {
-  commitGroup: Commit<PhoneUpload, UploadAnswer>;
+  commitGroup: UploadTransaction;
   close(): Promise<void>;
 };
 

@@ -4,6 +4,7 @@ import {openDatabase, openPool} from '../../server/db/database';
 import type {Db} from '../../server/db/database';
 import type {Mailer} from '../../server/mail/mailer';
 import {readSettings} from '../../server/settings';
+import {createInlineServiceFactory} from '../../server/workers/serviceFactory';
 import {createMovableClock} from './movableClock';
 import type {MovableClock} from './movableClock';
 import {RecordingMailer} from './recordingMailer';
@@ -63,7 +64,7 @@ export const startTestServer = async (
       ...options.environment,
     }),
     clock,
-    mailer: options.mailer ?? mailer,
+    serviceFactory: createInlineServiceFactory(options.mailer ?? mailer),
     push,
     consoleDir: options.consoleDir,
     logStream: {

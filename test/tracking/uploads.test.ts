@@ -1,5 +1,6 @@
 import {createHttpPool} from '../../bench/support/httpPool';
-import {HOUR_MS} from '../../core/clock';
+import {MAX_BATCH_POINTS} from '../../core/api/points';
+import {HOUR_MS, MINUTE_MS} from '../../core/clock';
 import {UPLOADS_PER_MINUTE} from '../../server/tracking/uploadLimit';
 import {createRace, startRunner} from '../support/builders';
 import type {JoinedRunner, Race} from '../support/builders';
@@ -7,6 +8,11 @@ import {runWithRunnersLocked, waitForBlockedQuery} from '../support/rowLocks';
 import {serverForFile} from '../support/serverForFile';
 import {ok} from '../support/testClient';
 import {buildPoint, getStoredSeqs} from './points';
+
+const FULL_BATCH_SEQS = Array.from(
+  {length: MAX_BATCH_POINTS},
+  (_, index) => index + 1,
+);
 
 const server = serverForFile();
 let race: Race;
@@ -123,7 +129,7 @@ describe('POST /points', () => {
       server.db,
       [backlogRunner],
       async () => {
-        const blockedUpload = uploadSeqs(backlogRunner, [1, 2, 3, 4, 5, 6]);
+        const blockedUpload = uploadSeqs(backlogRunner, FULL_BATCH_SEQS);
         await waitForBlockedQuery(server.db);
         expect((await uploadSeqs(runner, [1])).status).toBe(200);
         return {backlogUpload: blockedUpload};
@@ -137,6 +143,8 @@ describe('a phone over the live upload rate limit', () => {
   let runner: JoinedRunner;
   beforeAll(async () => {
     runner = await startRunner(race);
+    // Starts a new rate window, which cannot end during the tests.
+    server.clock.advance(MINUTE_MS);
     await sendBurst(runner, Array(UPLOADS_PER_MINUTE).fill({items: []}));
   });
 
@@ -151,11 +159,15 @@ describe('a phone over the live upload rate limit', () => {
   });
 
   test('can still drain a backlog', async () => {
-    const body = {items: [buildPoint(race, 1)], latest: buildPoint(race, 100)};
-    expect((await runner.post('/points', body)).status).toBe(200);
+    expect((await uploadSeqs(runner, FULL_BATCH_SEQS)).status).toBe(200);
   });
 
   test('does not affect another phone at the same address', async () => {
     expect((await uploadSeqs(await startRunner(race), [1])).status).toBe(200);
+  });
+
+  test('can upload again after a minute', async () => {
+    server.clock.advance(MINUTE_MS);
+    expect((await uploadSeqs(runner, [1])).status).toBe(200);
   });
 });

@@ -1,0 +1,30 @@
+import {join} from 'node:path';
+import type {Mailer} from '../mail/mailer';
+import {openUploadStore} from '../tracking/uploadStore';
+import type {UploadStore} from '../tracking/uploadStore';
+import {startBackgroundService} from './backgroundService';
+import type {BackgroundService, ServiceContext} from './backgroundService';
+import {startServiceThread} from './rpc';
+
+/** Starts the services whose work grows with the field. The caller closes each. */
+export type ServiceFactory = {
+  startUploadStore(context: ServiceContext): UploadStore;
+  startBackgroundService(context: ServiceContext): BackgroundService;
+};
+
+/** Each service runs in its own thread, with the system clock, SMTP and standard output. */
+export const createThreadedServiceFactory = (
+  buildDirectory: string,
+): ServiceFactory => ({
+  startUploadStore: ({settings}) =>
+    startServiceThread(join(buildDirectory, 'uploadWorker.mjs'), settings),
+  startBackgroundService: ({settings}) =>
+    startServiceThread(join(buildDirectory, 'backgroundWorker.mjs'), settings),
+});
+
+/** The services run on the caller's thread, with its clock and log and with `mailer`. */
+export const createInlineServiceFactory = (mailer: Mailer): ServiceFactory => ({
+  startUploadStore: ({settings, clock}) =>
+    openUploadStore(settings.databaseUrl, clock),
+  startBackgroundService: context => startBackgroundService(context, mailer),
+});
