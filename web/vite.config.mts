@@ -1,9 +1,12 @@
 import {defineConfig, mergeConfig} from 'vite';
+import {compression} from 'vite-plugin-compression2';
 import {reactNativeWeb} from './reactNativeWeb.mts';
 
 export default defineConfig(({mode}) =>
   mergeConfig(reactNativeWeb(mode), {
     root: import.meta.dirname,
+    // Writes the `.br` and `.gz` files that the server sends in place of the originals.
+    plugins: [compression({include: /\.(js|css|ttf)$/})],
     build: {outDir: '../dist/web', emptyOutDir: true},
   }),
 );

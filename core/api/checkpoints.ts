@@ -28,3 +28,10 @@ export const checkpointChange = checkpointInput
 
 export const passage = z.object({participantId: id, passedAt: time});
 export type Passage = z.infer<typeof passage>;
+
+/** Passages as two arrays of equal length, which parse much faster than objects. */
+export const passageColumns = z.object({
+  participantId: z.array(z.int()),
+  passedAtMs: z.array(z.int()).describe('Milliseconds since 1970'),
+});
+export type PassageColumns = z.infer<typeof passageColumns>;

@@ -94,15 +94,14 @@ const readLastResolvedAlerts = (db: Db, eventId: number): Promise<Alert[]> =>
     ),
   );
 
-/** Returns `{items: Alert[]}` as JSON. Without `state`, it lists the unresolved alerts. */
-export const readAlertListJson = async (
+/** Without `state`, returns the unresolved alerts. */
+export const readEventAlerts = async (
   db: Db,
   eventId: number,
   state?: AlertState,
-): Promise<Buffer> => {
+): Promise<Alert[]> => {
   const alerts = await (state === 'resolved'
     ? readLastResolvedAlerts(db, eventId)
     : readUnresolvedAlerts(db, 'eventId', eventId));
-  const items = alerts.filter(alert => !state || alert.state === state);
-  return Buffer.from(JSON.stringify({items}));
+  return alerts.filter(alert => !state || alert.state === state);
 };

@@ -3,6 +3,7 @@ import {
   checkpointChange,
   checkpointInput,
   passage,
+  passageColumns,
 } from '../../core/api/checkpoints';
 import {listOf} from '../../core/api/common';
 import {organiserOf, staffOf} from '../access/rules';
@@ -106,5 +107,19 @@ export const checkpointRoutes: Feature = async (app, context) => {
     },
     async ({params}, reply) =>
       sendJson(reply, await background.readPassages(params.id)),
+  );
+
+  app.get(
+    '/checkpoints/:id/passage-columns',
+    {
+      config: staffOf('checkpoint'),
+      schema: {
+        summary: "A checkpoint's passages in compact form",
+        params: idParams,
+        response: {200: passageColumns},
+      },
+    },
+    async ({params}, reply) =>
+      sendJson(reply, await background.readPassageColumns(params.id)),
   );
 };

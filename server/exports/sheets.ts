@@ -38,7 +38,7 @@ const createParticipantPageReader =
   async (last, limit) => {
     const afterId = Number(last?.id ?? 0);
     const page = pageOfField(db, eventId, {afterId, limit});
-    return (await readParticipantRows(page, afterId)).map(row =>
+    return (await readParticipantRows(db, page, afterId)).map(row =>
       toParticipant(row, role),
     );
   };

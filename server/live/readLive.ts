@@ -4,7 +4,6 @@ import type {
   LiveEvents,
   LiveOrigin,
   LiveRows,
-  LiveRunner,
   LiveTopic,
 } from '../../core/api/live';
 import {SECOND_MS} from '../../core/clock';
@@ -12,7 +11,7 @@ import type {Clock} from '../../core/clock';
 import {readUnresolvedAlerts} from '../alerts/readAlerts';
 import {openDatabase, openPool} from '../db/database';
 import type {Db} from '../db/database';
-import {inTurns} from '../inTurns';
+import {readColumns, toEpochMs} from '../db/readColumns';
 import {changedBetween} from './moment';
 import type {Moment} from './moment';
 
@@ -23,9 +22,18 @@ export type Present = {
   admitted: string[];
 };
 
-type Fix = NonNullable<LiveRunner['fix']>;
-type RunnerRow = Omit<LiveRunner, 'fix'> & (Fix | {at: null});
-
+const MARKER_COLUMNS = [
+  'participantId',
+  'phoneState',
+  'raceStatus',
+  'routeStatus',
+  'stale',
+  'notMoving',
+  'lat',
+  'lon',
+  'progressM',
+  'battery',
+] as const;
 const ORIGIN_SAMPLE = 101;
 const ROWS_PER_PAGE = 8000;
 const POOL_CONNECTIONS = 2;
@@ -56,16 +64,14 @@ export const readPresent = async (
   return rows[0];
 };
 
-/** Near the middle of the field, wherever a few stray fixes lie. */
-const originOf = (runners: RunnerRow[], now: number): LiveOrigin => {
-  const fixes = runners.filter(runner => runner.at !== null);
-  const step = Math.ceil(fixes.length / ORIGIN_SAMPLE);
-  const sample = fixes.filter((_fix, at) => at % step === 0);
-  const median = (axis: 'lat' | 'lon'): number => {
-    const values = sample.map(fix => fix[axis]).sort((a, b) => a - b);
-    return Math.round((values[values.length >> 1] ?? 0) * 100) / 100;
-  };
-  return {lat: median('lat'), lon: median('lon'), now};
+/** The median of a sample, so that a few stray fixes do not move it. */
+const getOriginDegrees = (column: (number | null)[]): number => {
+  const degrees = column.filter(value => value !== null);
+  const step = Math.ceil(degrees.length / ORIGIN_SAMPLE);
+  const sample = degrees
+    .filter((_value, index) => index % step === 0)
+    .sort((a, b) => a - b);
+  return Math.round((sample[sample.length >> 1] ?? 0) * 100) / 100;
 };
 
 /** Every participant's row, or those that have changed since a moment. */
@@ -75,53 +81,73 @@ const readMarkers = async (
   clock: Clock,
   since?: Moment,
 ): Promise<LiveRows> => {
-  const {rows: runners} = await sql<RunnerRow>`
-    select participant_id::text id, phone_state state, race_status "raceStatus",
-      route_status "routeStatus", stale, not_moving "notMoving", lat, lon,
-      date_part('epoch', fix_at) * 1000 "at", progress_m "progressM", battery
-    from runners
-    where event_id = ${eventId} and ${since ? changedBetween('runners', since) : true}
-  `.execute(db.withoutPlugins());
+  const field = db
+    .selectFrom('runners')
+    .select([
+      ...MARKER_COLUMNS,
+      toEpochMs<number | null>('fixAt').as('fixAtMs'),
+    ])
+    .where('eventId', '=', eventId);
+  const columns = await readColumns(
+    db,
+    since ? field.where(changedBetween('runners', since)) : field,
+    [...MARKER_COLUMNS, 'fixAtMs'],
+  );
 
-  const origin = originOf(runners, clock.now());
-  const rows = runners.map(runner => {
-    const {id, state, raceStatus, routeStatus, stale, notMoving} = runner;
-    const fix = runner.at === null ? null : runner;
-    return packRunner(
-      {id, state, raceStatus, routeStatus, stale, notMoving, fix},
+  const origin: LiveOrigin = {
+    lat: getOriginDegrees(columns.lat),
+    lon: getOriginDegrees(columns.lon),
+    now: clock.now(),
+  };
+  const rows = columns.fixAtMs.map((fixAtMs, index) =>
+    packRunner(
+      {
+        id: String(columns.participantId[index]),
+        state: columns.phoneState[index],
+        raceStatus: columns.raceStatus[index],
+        routeStatus: columns.routeStatus[index],
+        stale: columns.stale[index],
+        notMoving: columns.notMoving[index],
+        fix:
+          fixAtMs === null
+            ? null
+            : {
+                at: fixAtMs,
+                lat: columns.lat[index]!,
+                lon: columns.lon[index]!,
+                progressM: columns.progressM[index],
+                battery: columns.battery[index],
+              },
+      },
       origin,
-    );
-  });
+    ),
+  );
   return {origin, rows};
 };
 
-/** Returns the rows that have changed after `since`, as pages of `LiveRows` in JSON. */
-export const readMarkerPagesJson = async (
+/** Returns the rows that have changed after `since`, in pages that a console parses quickly. */
+export const readMarkerPages = async (
   db: Db,
   eventId: number,
   clock: Clock,
   since: Moment,
-): Promise<Buffer[]> => {
-  const changed = await readMarkers(db, eventId, clock, since);
-  const pages: Buffer[] = [];
-  for await (const rows of inTurns(changed.rows, ROWS_PER_PAGE)) {
-    const page: LiveRows = {origin: changed.origin, rows};
-    pages.push(Buffer.from(JSON.stringify(page)));
+): Promise<LiveRows[]> => {
+  const {origin, rows} = await readMarkers(db, eventId, clock, since);
+  const pages: LiveRows[] = [];
+  for (let start = 0; start < rows.length; start += ROWS_PER_PAGE) {
+    pages.push({origin, rows: rows.slice(start, start + ROWS_PER_PAGE)});
   }
   return pages;
 };
 
-export const readSnapshotJson = async (
+export const readSnapshot = async (
   db: Db,
   eventId: number,
   clock: Clock,
-): Promise<Buffer> => {
-  const snapshot: LiveEvents['snapshot'] = {
-    ...(await readMarkers(db, eventId, clock)),
-    alerts: await readUnresolvedAlerts(db, 'eventId', eventId),
-  };
-  return Buffer.from(JSON.stringify(snapshot));
-};
+): Promise<LiveEvents['snapshot']> => ({
+  ...(await readMarkers(db, eventId, clock)),
+  alerts: await readUnresolvedAlerts(db, 'eventId', eventId),
+});
 
 export const readChangedTopics = (
   db: Db,

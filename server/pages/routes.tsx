@@ -28,7 +28,11 @@ export const pageRoutes: Feature = async (app, {settings, consoleDir}) => {
   if (!consoleDir) {
     return;
   }
-  await app.register(fastifyStatic, {root: consoleDir, serve: false});
+  await app.register(fastifyStatic, {
+    root: consoleDir,
+    serve: false,
+    preCompressed: true,
+  });
   for (const path of ['/', '/console', '/console/*']) {
     app.get(path, PAGE, (_request, reply) => reply.sendFile('index.html'));
   }

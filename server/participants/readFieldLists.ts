@@ -14,17 +14,17 @@ import {
 
 /**
  * Returns `{items: RosterRow[]}` as JSON. Every console waits for it on opening, so
- * PostgreSQL serialises it in one round trip, at almost no cost to the event loop.
+ * PostgreSQL serialises it in one round trip.
  */
 export const readRosterJson = async (
   db: Db,
   eventId: number,
 ): Promise<Buffer> => {
   const {rows} = await sql<{items: string}>`
-    select coalesce(
-      json_agg(array[id::text, bib, name, course_id::text] order by id), '[]'
-    )::text items
-    from participants where event_id = ${eventId}
+    select array_to_json(array(
+      select array[id::text, bib, name, course_id::text]
+      from participants where event_id = ${eventId} order by id
+    ))::text items
   `.execute(db);
   return Buffer.from(`{"items":${rows[0].items}}`);
 };
@@ -48,6 +48,7 @@ export const readParticipantListJson = (
   return serializeList({
     readPage: page =>
       readParticipantRows(
+        db,
         pageOfField(db, eventId, page).$if(onlyOut, field =>
           field.where('p.id', 'in', trackingOrOut),
         ),

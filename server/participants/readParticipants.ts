@@ -4,6 +4,7 @@ import type {Participant} from '../../core/api/participants';
 import type {StaffRole} from '../../core/api/staff';
 import {markerOf} from '../../core/rules/marker';
 import type {Db, Tables} from '../db/database';
+import {readRowsByColumn, toEpochMs} from '../db/readColumns';
 import type {ListPage} from '../db/serializeList';
 import {notFound} from '../http/errors';
 
@@ -30,7 +31,6 @@ const TRACKING_COLUMNS = [
   'routeStatus',
   'stale',
   'notMoving',
-  'fixAt',
   'lat',
   'lon',
   'progressM',
@@ -42,6 +42,7 @@ type ParticipantRow = Pick<
   'id' | 'eventId' | (typeof ENTRY_COLUMNS)[number]
 > &
   Pick<Selectable<Tables['runners']>, (typeof TRACKING_COLUMNS)[number]> & {
+    fixAtMs: number | null;
     hasSos: boolean;
   };
 
@@ -65,15 +66,29 @@ export const pageOfField = (
 
 /** `afterId` repeats the lower bound of `query`. Without it, a merge join scans `runners` from the first id. */
 export const readParticipantRows = (
+  db: Db,
   query: ParticipantQuery,
   afterId = 0,
 ): Promise<ParticipantRow[]> =>
-  query
-    .innerJoin('runners', 'runners.participantId', 'p.id')
-    .where('runners.participantId', '>', afterId)
-    .select(['p.eventId', ...ENTRY_COLUMNS, ...TRACKING_COLUMNS])
-    .select(hasSos.as('hasSos'))
-    .execute();
+  readRowsByColumn(
+    db,
+    query
+      .innerJoin('runners', 'runners.participantId', 'p.id')
+      .where('runners.participantId', '>', afterId)
+      .select(['p.eventId', ...ENTRY_COLUMNS, ...TRACKING_COLUMNS])
+      .select([
+        toEpochMs<number | null>('fixAt').as('fixAtMs'),
+        hasSos.as('hasSos'),
+      ]),
+    [
+      'id',
+      'eventId',
+      ...ENTRY_COLUMNS,
+      ...TRACKING_COLUMNS,
+      'fixAtMs',
+      'hasSos',
+    ],
+  );
 
 export const toParticipant = (
   row: ParticipantRow,
@@ -102,7 +117,8 @@ export const toParticipant = (
   ),
   routeStatus: row.routeStatus,
   progressM: row.progressM,
-  lastPointAt: row.fixAt?.toISOString() ?? null,
+  lastPointAt:
+    row.fixAtMs === null ? null : new Date(row.fixAtMs).toISOString(),
   lastLat: row.lat,
   lastLon: row.lon,
   lastBattery: row.battery,
@@ -114,6 +130,7 @@ export const readParticipant = async (
   viewer: StaffRole | 'participant',
 ): Promise<Participant> => {
   const [row] = await readParticipantRows(
+    db,
     db.selectFrom('participants as p').select('p.id').where('p.id', '=', id),
   );
   if (!row) {

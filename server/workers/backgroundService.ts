@@ -1,10 +1,10 @@
 import type {AlertState} from '../../core/api/alerts';
 import type {Assignment} from '../access/rules';
-import {readAlertListJson} from '../alerts/readAlerts';
+import {readEventAlerts} from '../alerts/readAlerts';
 import {joinCodeMail} from '../codes/joinCodeMail';
 import {readCodeListJson} from '../codes/readCodeList';
 import type {Foundation} from '../context';
-import {readPassageListJson} from '../courses/readPassageList';
+import {readPassageColumns, readPassages} from '../courses/readPassages';
 import {openDatabase, openPool} from '../db/database';
 import {readCsvExport} from '../exports/readCsvExport';
 import type {ExportName} from '../exports/readCsvExport';
@@ -12,8 +12,8 @@ import {createJobs} from '../jobs';
 import type {Moment} from '../live/moment';
 import {
   openFeedDatabase,
-  readMarkerPagesJson,
-  readSnapshotJson,
+  readMarkerPages,
+  readSnapshot,
 } from '../live/readLive';
 import {startMailDelivery} from '../mail/delivery';
 import type {MailLane} from '../mail/delivery';
@@ -43,12 +43,16 @@ export type BackgroundService = {
   readReadiness(eventId: number): Promise<Uint8Array>;
   readCodes(eventId: number): Promise<Uint8Array>;
   readPassages(checkpointId: number): Promise<Uint8Array>;
+  readPassageColumns(checkpointId: number): Promise<Uint8Array>;
   readAlerts(eventId: number, state?: AlertState): Promise<Uint8Array>;
   readCsvExport(name: ExportName, viewer: Assignment): Promise<Uint8Array>;
   close(): Promise<void>;
 };
 
 const POOL_CONNECTIONS = 6;
+
+const encodeJson = (value: object): Buffer =>
+  Buffer.from(JSON.stringify(value));
 
 export const startBackgroundService = (
   {settings, clock, log}: ServiceContext,
@@ -68,16 +72,21 @@ export const startBackgroundService = (
 
   return {
     wakeMailLane: async lane => mailJobs[lane].wake(),
-    readSnapshot: eventId => readSnapshotJson(markersDb, eventId, clock),
-    readMarkerPages: (eventId, since) =>
-      readMarkerPagesJson(markersDb, eventId, clock, since),
+    readSnapshot: async eventId =>
+      encodeJson(await readSnapshot(markersDb, eventId, clock)),
+    readMarkerPages: async (eventId, since) =>
+      (await readMarkerPages(markersDb, eventId, clock, since)).map(encodeJson),
     readRoster: eventId => readRosterJson(db, eventId),
     readParticipants: (viewer, onlyOut) =>
       readParticipantListJson(db, viewer, onlyOut),
     readReadiness: eventId => readReadinessListJson(db, eventId),
     readCodes: eventId => readCodeListJson(db, eventId),
-    readPassages: checkpointId => readPassageListJson(db, checkpointId),
-    readAlerts: (eventId, state) => readAlertListJson(db, eventId, state),
+    readPassages: async checkpointId =>
+      encodeJson({items: await readPassages(db, checkpointId)}),
+    readPassageColumns: async checkpointId =>
+      encodeJson(await readPassageColumns(db, checkpointId)),
+    readAlerts: async (eventId, state) =>
+      encodeJson({items: await readEventAlerts(db, eventId, state)}),
     readCsvExport: (name, viewer) => readCsvExport(db, name, viewer),
     close: async () => {
       await jobs.stop();

@@ -1,5 +1,4 @@
-import type {Checkpoint, Passage} from '../../core/api/checkpoints';
-import type {List} from '../../core/api/common';
+import type {Checkpoint, PassageColumns} from '../../core/api/checkpoints';
 import {checkpointStanding} from '../../core/rules/checkpoints';
 import type {CheckpointStanding} from '../../core/rules/checkpoints';
 import type {Runner} from './field';
@@ -25,16 +24,16 @@ const LISTS: Record<CheckpointStanding, CheckpointList[]> = {
 export type PassageTimes = readonly (number | undefined)[];
 
 export const buildPassageTimes = (
-  {items}: List<Passage>,
+  {participantId, passedAtMs}: PassageColumns,
   runnersById: ReadonlyMap<string, Runner>,
 ): PassageTimes => {
   const times = new Array<number>(runnersById.size);
-  for (const {participantId, passedAt} of items) {
-    const runner = runnersById.get(participantId);
+  participantId.forEach((id, index) => {
+    const runner = runnersById.get(String(id));
     if (runner) {
-      times[runner.index] = Date.parse(passedAt);
+      times[runner.index] = passedAtMs[index];
     }
-  }
+  });
   return times;
 };
 

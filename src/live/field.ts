@@ -70,6 +70,8 @@ export class Field {
   byId = new Map<string, StoredRunner>();
   private inBibOrder: StoredRunner[] | null = null;
   private nextIndex = 0;
+  /** A snapshot from before the first roster. It stays packed, and is older than `pendingRows`. */
+  private pendingSnapshot: LiveRows | null = null;
   /** The newest row of each participant who is not in the roster yet. */
   private readonly pendingRows = new Map<
     string,
@@ -85,15 +87,29 @@ export class Field {
         ? Object.assign(runner, entry)
         : createRunner(entry, this.nextIndex++);
     });
-    this.byId = new Map(this.inBibOrder.map(runner => [runner.id, runner]));
+    this.byId = new Map();
+    this.inBibOrder.forEach(runner => this.byId.set(runner.id, runner));
 
     const pendingRows = [...this.pendingRows.values()];
     this.pendingRows.clear();
+    if (this.pendingSnapshot) {
+      this.applyRows(this.pendingSnapshot);
+      this.pendingSnapshot = null;
+    }
     pendingRows.forEach(({live, updatedAt}) => this.applyRow(live, updatedAt));
 
     return new Set(
       previousRunners.map(({id}) => id).filter(id => !this.byId.has(id)),
     );
+  }
+
+  applySnapshot(snapshot: LiveRows): void {
+    if (this.inBibOrder) {
+      this.applyRows(snapshot);
+    } else {
+      this.pendingSnapshot = snapshot;
+      this.pendingRows.clear();
+    }
   }
 
   applyRows({origin, rows}: LiveRows): void {
@@ -108,10 +124,10 @@ export class Field {
     alerts: readonly Alert[],
     feedLost: boolean,
   ): Runner[] | null {
-    const sosParticipantIds = new Set(
+    const sosRunnerIndexes = new Set(
       alerts
         .filter(alert => alert.type === 'sos')
-        .map(alert => alert.participantId),
+        .map(alert => this.byId.get(alert.participantId)?.index),
     );
     return (
       this.inBibOrder?.map(runner => {
@@ -119,7 +135,7 @@ export class Field {
         const heardAt =
           feedLost && runner.fix ? runner.fix.at : runner.updatedAt;
         runner.stale ||= runner.state === 'tracking' && now >= staleAt(heardAt);
-        const hasSos = sosParticipantIds.has(runner.id);
+        const hasSos = sosRunnerIndexes.has(runner.index);
         runner.marker =
           isAccountedFor(runner) && !hasSos ? 'idle' : markerOf(runner, hasSos);
         return runner;

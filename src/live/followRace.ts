@@ -95,7 +95,7 @@ export const followRace = ({
     switch (name) {
       case 'snapshot':
         serverAheadMs = data.origin.now - clock.now();
-        field.applyRows(data);
+        field.applySnapshot(data);
         book.takeSnapshot(data.alerts);
         return;
       case 'markers':

@@ -62,6 +62,7 @@ const ROUTES = {
     'PATCH /alerts/:id',
     'GET /routes/:id',
     'GET /checkpoints/:id/passages',
+    'GET /checkpoints/:id/passage-columns',
     'GET /messages/:id/waiting',
   ],
   eventOrganisers: [

@@ -10,11 +10,11 @@ const PAST_CUTOFF = formatIsoAgo(10 * MINUTE_MS);
 /** Returns the names of the lists that contain the runner, for a checkpoint at km 10. */
 const getListNames = ({cutoffAt = null, passedAt, ...overrides}) => {
   const runner = buildRunner(overrides);
-  const items = passedAt
-    ? [{participantId: runner.id, passedAt: new Date(passedAt).toISOString()}]
-    : [];
+  const columns = passedAt
+    ? {participantId: [Number(runner.id)], passedAtMs: [passedAt]}
+    : {participantId: [], passedAtMs: []};
   const passageTimes = buildPassageTimes(
-    {items},
+    columns,
     new Map([[runner.id, runner]]),
   );
   const checkpoint = {courseId: '1', distanceM: 10_000, cutoffAt};

@@ -1,6 +1,6 @@
 import {FlashList} from '@shopify/flash-list';
 import type {FlashListProps, FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space} from '../../theme';
@@ -8,6 +8,8 @@ import {useVisibleListData} from '../useVisibleListData';
 
 // FlashList would keep the first row in place, and so hide a new SOS above it.
 const SCROLL_ANCHORING = {disabled: true};
+/** FlashList builds a layout for every row whenever their count grows, so it gets a long list in pages. */
+const ROWS_PER_PAGE = 1000;
 
 type PanelListProps<Item> = FlashListProps<Item> & {
   /** The list goes back to its top when this changes. */
@@ -20,9 +22,11 @@ const PanelList = <Item,>({
   ...props
 }: PanelListProps<Item>): ReactElement => {
   const list = useRef<FlashListRef<Item>>(null);
-  const visibleData = useVisibleListData(data);
+  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
+  const visibleData = useVisibleListData(data?.slice(0, rowLimit) ?? []);
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
+    setRowLimit(ROWS_PER_PAGE);
   }, [topKey]);
 
   return (
@@ -34,6 +38,7 @@ const PanelList = <Item,>({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         data={visibleData}
+        onEndReached={() => setRowLimit(visibleData.length + ROWS_PER_PAGE)}
         {...props}
       />
     </View>

@@ -181,3 +181,12 @@ test('the checkpoint lists exactly the runners who reached it', async () => {
     expectedIds.sort(),
   );
 });
+
+test('the passage columns hold the same ids and times as the passages', async () => {
+  const path = `/checkpoints/${checkpoint.id}`;
+  const {items} = await ok(race.organiser.get(`${path}/passages`));
+  expect(await ok(race.organiser.get(`${path}/passage-columns`))).toEqual({
+    participantId: items.map(({participantId}) => Number(participantId)),
+    passedAtMs: items.map(({passedAt}) => Date.parse(passedAt)),
+  });
+});

@@ -1,8 +1,10 @@
 import {useIsFocused} from '@react-navigation/native';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useDeferredValue, useMemo} from 'react';
-import type {Checkpoint, Passage} from '../../../../core/api/checkpoints';
-import type {List} from '../../../../core/api/common';
+import type {
+  Checkpoint,
+  PassageColumns,
+} from '../../../../core/api/checkpoints';
 import {SECOND_MS} from '../../../../core/clock';
 import {useStaffQuery} from '../../../api/staffQueries';
 import {
@@ -14,7 +16,7 @@ import type {Runner} from '../../../live/field';
 import {useFieldStore} from '../../../live/fieldStore';
 
 type CheckpointLists = {
-  query: UseQueryResult<List<Passage>>;
+  query: UseQueryResult<PassageColumns>;
   times?: PassageTimes;
   lists?: Record<CheckpointList, Runner[]>;
 };
@@ -26,8 +28,8 @@ export const useCheckpointLists = (
 ): CheckpointLists => {
   // Live positions update the counts between fetches, so a large field can refetch less often.
   const refetchIntervalMs = 10 * SECOND_MS + 2 * runners.length;
-  const query = useStaffQuery<List<Passage>>(
-    `/checkpoints/${checkpoint.id}/passages`,
+  const query = useStaffQuery<PassageColumns>(
+    `/checkpoints/${checkpoint.id}/passage-columns`,
     {
       refetchInterval: refetchIntervalMs,
       structuralSharing: false,
