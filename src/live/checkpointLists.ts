@@ -25,11 +25,11 @@ export type PassageTimes = readonly (number | undefined)[];
 
 export const buildPassageTimes = (
   {participantId, passedAtMs}: PassageColumns,
-  runnersById: ReadonlyMap<string, Runner>,
+  runnersById: ReadonlyMap<number, Runner>,
 ): PassageTimes => {
   const times = new Array<number>(runnersById.size);
   participantId.forEach((id, index) => {
-    const runner = runnersById.get(String(id));
+    const runner = runnersById.get(id);
     if (runner) {
       times[runner.index] = passedAtMs[index];
     }

@@ -66,15 +66,15 @@ const updateRunner = (
  * objects scattered over the heap make those scans miss the CPU cache.
  */
 export class Field {
-  /** Replaced by each roster. */
-  byId = new Map<string, StoredRunner>();
+  /** Replaced by each roster. Numeric keys are faster to look up than strings. */
+  byId = new Map<number, StoredRunner>();
   private inBibOrder: StoredRunner[] | null = null;
   private nextIndex = 0;
   /** A snapshot from before the first roster. It stays packed, and is older than `pendingRows`. */
   private pendingSnapshot: LiveRows | null = null;
   /** The newest row of each participant who is not in the roster yet. */
   private readonly pendingRows = new Map<
-    string,
+    number,
     {live: LiveRunner; updatedAt: number}
   >();
 
@@ -82,24 +82,28 @@ export class Field {
   applyRoster(roster: Roster): Set<string> {
     const previousRunners = this.inBibOrder ?? [];
     this.inBibOrder = roster.map(entry => {
-      const runner = this.byId.get(entry.id);
+      const runner = this.byId.get(Number(entry.id));
       return runner
         ? Object.assign(runner, entry)
         : createRunner(entry, this.nextIndex++);
     });
     this.byId = new Map();
-    this.inBibOrder.forEach(runner => this.byId.set(runner.id, runner));
+    this.inBibOrder.forEach(runner => this.byId.set(Number(runner.id), runner));
 
-    const pendingRows = [...this.pendingRows.values()];
+    const pendingRows = [...this.pendingRows];
     this.pendingRows.clear();
     if (this.pendingSnapshot) {
       this.applyRows(this.pendingSnapshot);
       this.pendingSnapshot = null;
     }
-    pendingRows.forEach(({live, updatedAt}) => this.applyRow(live, updatedAt));
+    pendingRows.forEach(([id, {live, updatedAt}]) =>
+      this.applyRow(id, live, updatedAt),
+    );
 
     return new Set(
-      previousRunners.map(({id}) => id).filter(id => !this.byId.has(id)),
+      previousRunners
+        .map(({id}) => id)
+        .filter(id => !this.byId.has(Number(id))),
     );
   }
 
@@ -114,7 +118,7 @@ export class Field {
 
   applyRows({origin, rows}: LiveRows): void {
     for (const row of rows) {
-      this.applyRow(unpackRunner(row, origin), origin.now);
+      this.applyRow(row[0], unpackRunner(row, origin), origin.now);
     }
   }
 
@@ -127,7 +131,7 @@ export class Field {
     const sosRunnerIndexes = new Set(
       alerts
         .filter(alert => alert.type === 'sos')
-        .map(alert => this.byId.get(alert.participantId)?.index),
+        .map(alert => this.byId.get(Number(alert.participantId))?.index),
     );
     return (
       this.inBibOrder?.map(runner => {
@@ -143,12 +147,12 @@ export class Field {
     );
   }
 
-  private applyRow(live: LiveRunner, updatedAt: number): void {
-    const runner = this.byId.get(live.id);
+  private applyRow(id: number, live: LiveRunner, updatedAt: number): void {
+    const runner = this.byId.get(id);
     if (runner) {
       updateRunner(runner, live, updatedAt);
     } else {
-      this.pendingRows.set(live.id, {live, updatedAt});
+      this.pendingRows.set(id, {live, updatedAt});
     }
   }
 }

@@ -13,7 +13,7 @@ export type FieldState = {
   /** When the server was last heard. */
   heardAt: number | null;
   runners: readonly Runner[] | null;
-  runnersById: ReadonlyMap<string, Runner>;
+  runnersById: ReadonlyMap<number, Runner>;
   board: AlertBoard | null;
   /** What sounded last. Each sounding is a new array. */
   alarms: readonly Alarm[];

@@ -37,7 +37,7 @@ export const useRunner = (
   const {runnersById} = useField();
   return participantId === undefined
     ? undefined
-    : runnersById.get(participantId);
+    : runnersById.get(Number(participantId));
 };
 
 /** Copies the position out of the mutable `runner.fix`. The result changes identity when the runner moves. */

@@ -15,7 +15,7 @@ const getListNames = ({cutoffAt = null, passedAt, ...overrides}) => {
     : {participantId: [], passedAtMs: []};
   const passageTimes = buildPassageTimes(
     columns,
-    new Map([[runner.id, runner]]),
+    new Map([[Number(runner.id), runner]]),
   );
   const checkpoint = {courseId: '1', distanceM: 10_000, cutoffAt};
   const lists = buildCheckpointLists(checkpoint, [runner], passageTimes, NOW);

@@ -1,5 +1,5 @@
 import {format, parseISO} from 'date-fns';
-import {useState} from 'react';
+import {lazy, Suspense, useState} from 'react';
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import type {Control, FieldPath, FieldValues} from 'react-hook-form';
@@ -8,9 +8,11 @@ import {space} from '../../theme';
 import AppText from '../AppText';
 import Cluster from '../Cluster';
 import TextField from '../TextField';
-import CalendarDialog from './CalendarDialog';
 import PickerField from './PickerField';
 import {clockTimeOf} from './wallClock';
+
+// The date picker and its locales are slow to evaluate, which would delay the live map.
+const CalendarDialog = lazy(() => import('./CalendarDialog'));
 
 type DateTimeFieldProps<Values extends FieldValues, Output> = {
   control: Control<Values, unknown, Output>;
@@ -88,12 +90,14 @@ const DateTimeField = <Values extends FieldValues, Output>({
       </Cluster>
       {hint !== undefined && <AppText variant="caption">{hint}</AppText>}
       {isCalendarOpen && (
-        <CalendarDialog
-          title={`${label} date`}
-          day={day}
-          onChoose={handleDayChange}
-          onClose={() => setIsCalendarOpen(false)}
-        />
+        <Suspense>
+          <CalendarDialog
+            title={`${label} date`}
+            day={day}
+            onChoose={handleDayChange}
+            onClose={() => setIsCalendarOpen(false)}
+          />
+        </Suspense>
       )}
     </View>
   );

@@ -17,6 +17,8 @@ const buildPages = async () => {
         input: ['index.html', 'phone.html'].map(page =>
           join(__dirname, 'pages', page),
         ),
+        // Rolldown requires this for more than one input.
+        output: {codeSplitting: true},
       },
     },
   });
