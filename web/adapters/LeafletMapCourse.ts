@@ -34,14 +34,18 @@ export const createTextIcon = (
 const GRID_TILE_SIZE = 480;
 
 /** With no tile server, a faint grid still shows the map move and zoom. */
-export const createGroundLayer = (settings?: ConsoleSettings): L.Layer =>
-  settings?.mapTileUrl
+export const createGroundLayer = (settings?: ConsoleSettings): L.Layer => {
+  if (!settings) {
+    return L.layerGroup();
+  }
+  return settings.mapTileUrl
     ? L.tileLayer(settings.mapTileUrl, {
         attribution: createTextElement(settings.mapAttribution ?? '').innerHTML,
         maxNativeZoom: 18,
         maxZoom: 19,
       })
     : L.gridLayer({className: 'map-grid', tileSize: GRID_TILE_SIZE});
+};
 
 /** Each kind of line is a few strokes laid over each other. */
 const STROKES: [MapLine['kind'], L.PolylineOptions][] = [

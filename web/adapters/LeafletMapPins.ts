@@ -64,6 +64,11 @@ const addSheet = (map: L.Map, pane: string): ((pins: MapPin[]) => void) => {
   });
 
   return pins => {
+    // An empty canvas would still be composited over the whole map.
+    canvas.hidden = pins.length === 0;
+    if (canvas.hidden) {
+      return;
+    }
     const size = map.getSize();
     corner = map.containerPointToLatLng([0, 0]);
     paintedZoom = map.getZoom();

@@ -10,6 +10,8 @@ import {useVisibleListData} from '../useVisibleListData';
 const SCROLL_ANCHORING = {disabled: true};
 /** FlashList builds a layout for every row whenever their count grows, so it gets a long list in pages. */
 const ROWS_PER_PAGE = 1000;
+/** FlashList's default on a phone. Its web default renders twice as many hidden rows. */
+const DRAW_DISTANCE = 250;
 
 type PanelListProps<Item> = FlashListProps<Item> & {
   /** The list goes back to its top when this changes. */
@@ -33,6 +35,7 @@ const PanelList = <Item,>({
     <View style={styles.frame}>
       <FlashList
         ref={list}
+        drawDistance={DRAW_DISTANCE}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}

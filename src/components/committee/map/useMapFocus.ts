@@ -24,7 +24,8 @@ const getRaceBounds = (
     ...courses.flatMap(({route}) => route.points),
     ...runners
       .filter(runner => courses.length === 0 || isAlwaysVisible(runner))
-      .flatMap(({fix}) => fix ?? []),
+      .map(({fix}) => fix)
+      .filter(fix => fix !== null),
   ]);
 
 /** The map's focus changes on request, and when the centred runner leaves the viewport. */
