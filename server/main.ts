@@ -1,6 +1,7 @@
 import {join} from 'node:path';
 import {SECOND_MS, systemClock} from '../core/clock';
 import {createServer} from './createServer';
+import {createUploadListener} from './http/uploadListener';
 import {readSettings} from './settings';
 import {explainListenFailure, StartError} from './startError';
 import {createThreadedServiceFactory} from './workers/serviceFactory';
@@ -27,10 +28,18 @@ const serve = async (): Promise<void> => {
   };
   process.on('SIGTERM', drain).on('SIGINT', drain);
 
-  const {host, port} = settings;
+  const {host, port, uploadPort} = settings;
+  const listenForUploads = createUploadListener(server);
   await server.listen({host, port, backlog: BACKLOG}).catch(error => {
     throw explainListenFailure(error, settings);
   });
+  if (uploadPort !== null) {
+    const options = {host, port: uploadPort, backlog: BACKLOG};
+    const boundPort = await listenForUploads(options).catch(error => {
+      throw explainListenFailure(error, options, 'UPLOAD_PORT');
+    });
+    server.log.info(`Also listening on upload port ${boundPort}`);
+  }
 };
 
 serve().catch(error => {

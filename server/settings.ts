@@ -9,6 +9,8 @@ const commaSeparated = z.string().transform(list =>
     .filter(Boolean),
 );
 
+const port = z.coerce.number().int().min(0).max(65_535);
+
 /** Each description finishes the sentence "Set NAME to …". */
 const variables = z.object({
   DATABASE_URL: z
@@ -33,13 +35,8 @@ const variables = z.object({
       'the address at which people reach this server, such as https://track.example.org',
     ),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(65_535)
-    .default(3000)
-    .describe('a number from 0 to 65535'),
+  PORT: port.default(3000).describe('a number from 0 to 65535'),
+  UPLOAD_PORT: port.optional().describe('a number from 0 to 65535'),
   TRUSTED_PROXIES: commaSeparated
     .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])))
     .default([])
@@ -69,6 +66,7 @@ export type Settings = {
   publicUrl: string;
   host: string;
   port: number;
+  uploadPort: number | null;
   trustedProxies: string[];
   mapTileUrl: string | null;
   mapAttribution: string | null;
@@ -99,6 +97,7 @@ export const readSettings = (
     publicUrl: data.PUBLIC_URL.replace(/\/+$/, ''),
     host: data.HOST,
     port: data.PORT,
+    uploadPort: data.UPLOAD_PORT ?? null,
     trustedProxies: data.TRUSTED_PROXIES,
     mapTileUrl: data.MAP_TILE_URL ?? null,
     mapAttribution: data.MAP_ATTRIBUTION ?? null,

@@ -4,15 +4,16 @@ export class StartError extends Error {}
 export const explainListenFailure = (
   error: unknown,
   {host, port}: {host: string; port: number},
+  portSetting: string = 'PORT',
 ): unknown => {
   switch ((error as NodeJS.ErrnoException).code) {
     case 'EADDRINUSE':
       return new StartError(
-        `Port ${port} is taken, so stop the program that uses it or set PORT to another.`,
+        `Port ${port} is taken, so stop the program that uses it or set ${portSetting} to another.`,
       );
     case 'EACCES':
       return new StartError(
-        `This user may not listen on port ${port}, so set PORT to 1024 or higher.`,
+        `This user may not listen on port ${port}, so set ${portSetting} to 1024 or higher.`,
       );
     case 'EADDRNOTAVAIL':
     case 'ENOTFOUND':

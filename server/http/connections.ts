@@ -4,6 +4,8 @@ import type {FastifyInstance} from 'fastify';
 
 /** Bounds the delay of other work while connections keep arriving. */
 const MAX_ACCEPT_BURST_MS = 250;
+/** A smaller burst follows any short stall. Delaying responses then makes a proxy open more. */
+const MIN_ACCEPT_BURST_SIZE = 600;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /**
@@ -15,6 +17,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 export const createAcceptQueueWaiter = (
   server: Server,
 ): (() => Promise<void>) => {
+  /** Connections accepted since the queue was last empty. */
   let acceptedCount = 0;
   let currentBurst: Promise<void> | undefined;
 
@@ -27,6 +30,9 @@ export const createAcceptQueueWaiter = (
       previousCount = acceptedCount;
       await setImmediate();
     } while (acceptedCount > previousCount && performance.now() < deadline);
+    if (acceptedCount === previousCount) {
+      acceptedCount = 0;
+    }
     currentBurst = undefined;
   };
 
@@ -34,7 +40,11 @@ export const createAcceptQueueWaiter = (
     acceptedCount++;
     currentBurst ??= waitForBurstEnd();
   });
-  return async () => currentBurst;
+  return async () => {
+    if (acceptedCount >= MIN_ACCEPT_BURST_SIZE) {
+      await currentBurst;
+    }
+  };
 };
 
 /**

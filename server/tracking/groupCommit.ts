@@ -135,10 +135,16 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
     dispatchGroups();
   };
 
-  const canStartGroup = ({queue, inFlightCount}: Lane): boolean =>
-    inFlightCount === 0 ||
-    (inFlightCount < GROUPS_PER_LANE &&
-      queue.length >= MIN_CONCURRENT_GROUP_UPLOADS);
+  /** Backlogs leave the CPU to live uploads while those have more than a group queued. */
+  const getGroupLimit = (lane: Lane): number =>
+    lane === lanes.backlog && lanes.live.queue.length > MAX_GROUP_UPLOADS
+      ? 1
+      : GROUPS_PER_LANE;
+
+  const canStartGroup = (lane: Lane): boolean =>
+    lane.inFlightCount === 0 ||
+    (lane.inFlightCount < getGroupLimit(lane) &&
+      lane.queue.length >= MIN_CONCURRENT_GROUP_UPLOADS);
 
   const dispatchGroups = (): void => {
     isDispatchScheduled = false;

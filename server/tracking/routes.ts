@@ -21,6 +21,7 @@ export const trackingRoutes: Feature = async (app, context) => {
     const store = context.serviceFactory.startUploadStore(context);
     app.addHook('onClose', () => store.close());
     return async uploads => {
+      await waitForAcceptQueue();
       const results = await store.commitGroup(
         uploads.map(({token, bodyJson}) => [token, bodyJson]),
       );
@@ -29,13 +30,8 @@ export const trackingRoutes: Feature = async (app, context) => {
       );
     };
   };
-  const commitBacklog = openLane();
   const storeUpload = limitUploads(
-    createGroupCommit({
-      live: openLane(),
-      backlog: uploads =>
-        waitForAcceptQueue().then(() => commitBacklog(uploads)),
-    }),
+    createGroupCommit({live: openLane(), backlog: openLane()}),
     context.clock,
   );
 

@@ -172,6 +172,7 @@ describe('a start that fails says what to do', () => {
     ['ORGANISER_EMAILS', 'a@example.org b@example.org'],
     ['PUBLIC_URL', 'example.org'],
     ['PORT', 'eighty'],
+    ['UPLOAD_PORT', '70000'],
     ['TRUSTED_PROXIES', 'true'],
     ['MAP_TILE_URL', 'tiles'],
   ])('for %s=%s', (name, value) => {

@@ -41,7 +41,7 @@ export const seedEvent = async (
 
 /** Uploads one point without the phone's queue, so that the caller sees the whole response. */
 export const uploadPoint = (
-  {url}: ServerProcess,
+  {url}: Pick<ServerProcess, 'url'>,
   phone: SimulatedPhone,
   seq: number,
 ): Promise<Answer> =>

@@ -21,24 +21,28 @@ const waitForListenerToClose = (url: string) =>
     ).rejects.toMatchObject({code: 'ECONNREFUSED'}),
   );
 
-test('SIGTERM completes an in-flight upload before the process exits', () =>
-  runWithDeployment(async deployment => {
-    const server = await startServer(deployment);
-    const {phones} = await seedEvent(deployment, server, 1);
-    const pending = await runWithRunnersLocked(
-      deployment.db,
-      phones,
-      async () => {
-        const upload = uploadPoint(server, phones[0], 1);
-        await waitForBlockedQuery(deployment.db);
-        const exitCode = server.stop('SIGTERM');
-        await waitForListenerToClose(server.url);
-        return {upload, exitCode};
-      },
-    );
-    expect((await pending.upload).status).toBe(200);
-    expect(await pending.exitCode).toBe(0);
-  }));
+test.each(['url', 'uploadUrl'])(
+  'SIGTERM completes an in-flight upload to %s before the process exits',
+  urlName =>
+    runWithDeployment(async deployment => {
+      const server = await startServer(deployment, {UPLOAD_PORT: '0'});
+      const url = server[urlName];
+      const {phones} = await seedEvent(deployment, server, 1);
+      const pending = await runWithRunnersLocked(
+        deployment.db,
+        phones,
+        async () => {
+          const upload = uploadPoint({url}, phones[0], 1);
+          await waitForBlockedQuery(deployment.db);
+          const exitCode = server.stop('SIGTERM');
+          await waitForListenerToClose(url);
+          return {upload, exitCode};
+        },
+      );
+      expect((await pending.upload).status).toBe(200);
+      expect(await pending.exitCode).toBe(0);
+    }),
+);
 
 test('shutdown closes a connection that never sent a request', async () => {
   const server = await startTestServer();
