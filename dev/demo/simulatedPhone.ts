@@ -5,6 +5,7 @@ import {MAX_BATCH_POINTS} from '../../core/api/points';
 import type {LocationPoint} from '../../core/api/points';
 import type {ReadinessReport} from '../../core/api/readiness';
 import {MINUTE_MS} from '../../core/clock';
+import {READY_REPORT} from '../simulation/readiness';
 import type {Part} from './cast';
 import {demoClient} from './client';
 import type {DemoStep} from './script';
@@ -34,13 +35,8 @@ export class SimulatedPhone {
     );
     const api = demoClient(serverUrl, data.token);
     await api.put('/me/readiness', {
+      ...READY_REPORT,
       os: Number(bib) % 3 === 0 ? 'ios' : 'android',
-      location: 'always',
-      precise: true,
-      locationOn: true,
-      notifications: true,
-      batterySaver: false,
-      batteryOptimised: false,
       battery: part.batteryNow ?? 100 - (Number(bib) % 30),
       ...part.phoneSettings,
     } satisfies ReadinessReport);

@@ -1,4 +1,5 @@
 import {HOUR_MS} from '../../core/clock';
+import {READY_REPORT} from '../../dev/simulation/readiness';
 import {
   addEntrant,
   addStaff,
@@ -18,16 +19,6 @@ const upload = async (phone, firstSeq, count) => {
     server.clock.advance(1000);
     await ok(phone.post('/points', {items: [pointAt(server, seq)]}));
   }
-};
-const READY = {
-  os: 'android',
-  location: 'always',
-  precise: true,
-  locationOn: true,
-  notifications: true,
-  batterySaver: false,
-  batteryOptimised: false,
-  battery: 90,
 };
 
 let race;
@@ -325,7 +316,7 @@ describe('a phone', () => {
     expect(await board()).toEqual([[runner.id, null, []]]);
     await ok(
       runner.put('/me/readiness', {
-        ...READY,
+        ...READY_REPORT,
         location: 'while_using',
         battery: 12,
       }),
@@ -333,7 +324,7 @@ describe('a phone', () => {
     expect(await board()).toEqual([
       [runner.id, server.clock.iso(), ['permission', 'low_battery']],
     ]);
-    await ok(runner.put('/me/readiness', READY));
+    await ok(runner.put('/me/readiness', READY_REPORT));
     expect(await board()).toEqual([[runner.id, server.clock.iso(), []]]);
     await ok(organiser.post(`/participants/${runner.id}/reset-device`));
     expect(await board()).toEqual([]);
