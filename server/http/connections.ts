@@ -5,7 +5,7 @@ import type {FastifyInstance} from 'fastify';
 /** Bounds the delay of other work while connections keep arriving. */
 const MAX_ACCEPT_BURST_MS = 250;
 /** A smaller burst follows any short stall. Delaying responses then makes a proxy open more. */
-const MIN_ACCEPT_BURST_SIZE = 600;
+export const MIN_ACCEPT_BURST_SIZE = 600;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
 /**

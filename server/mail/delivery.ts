@@ -1,7 +1,7 @@
 import type {Selectable} from 'kysely';
 import {MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {Foundation} from '../context';
-import type {Db, Tables} from '../db/database';
+import type {Tables} from '../db/database';
 import type {Job} from '../jobs';
 import {MailRefused} from './mailer';
 import type {Mail, Mailer} from './mailer';

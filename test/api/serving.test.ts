@@ -4,6 +4,7 @@ import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {runInNewContext} from 'node:vm';
+import {gzipSync} from 'node:zlib';
 import QRCode from 'qrcode';
 import {createThrowawayDatabase} from '../../dev/database';
 import {migrate} from '../../server/db/migrate';
@@ -18,6 +19,7 @@ const dist = mkdtempSync(join(tmpdir(), 'sweepline-'));
 mkdirSync(join(dist, 'web/assets'), {recursive: true});
 writeFileSync(join(dist, 'web/index.html'), 'the console');
 writeFileSync(join(dist, 'web/assets/app.js'), 'its script');
+writeFileSync(join(dist, 'web/assets/app.js.gz'), gzipSync('its script'));
 writeFileSync(join(dist, 'private.txt'), 'not for the web');
 afterAll(() => rmSync(dist, {recursive: true}));
 
@@ -56,6 +58,20 @@ describe('the console', () => {
       );
     }
   });
+
+  test.each([
+    ['gzip, br', 'gzip'],
+    ['identity', null],
+  ])(
+    'for Accept-Encoding %s, has an asset with Content-Encoding %s',
+    async (acceptEncoding, expectedEncoding) => {
+      const {body, headers} = await server
+        .client(undefined, {'accept-encoding': acceptEncoding})
+        .get('/assets/app.js');
+      expect(headers.get('content-encoding')).toBe(expectedEncoding);
+      expect(body).toBe('its script');
+    },
+  );
 
   test('may load its tiles, over plain http too, and cannot be framed', async () => {
     const {headers} = await get('/');

@@ -79,6 +79,25 @@ describe('POST /points', () => {
     expect((await uploadSeqs(runner, seqs)).status).toBe(400);
   });
 
+  test.each([
+    ['is empty', '', 'not valid JSON'],
+    ['is truncated', '{"items":[', 'not valid JSON'],
+    ['is null', 'null', 'expected object'],
+    ['lacks items', '{}', '(items)'],
+  ])('returns 400 for a body that %s', async (_title, json, expectedText) => {
+    const client = server.client(runner.token, {
+      'content-type': 'application/json',
+    });
+    expect(await client.post('/points', Buffer.from(json))).toMatchObject({
+      status: 400,
+      body: {error: 'invalid', message: expect.stringContaining(expectedText)},
+    });
+  });
+
+  test('returns 400 for a request without a body', async () => {
+    expect((await runner.post('/points')).status).toBe(400);
+  });
+
   test('returns 413 to a client that is still sending an oversized body', async () => {
     const response = await runner.post('/points', {
       items: ['x'.repeat(20 * 2 ** 20)],

@@ -31,6 +31,12 @@ const PanelList = <Item,>({
     setRowLimit(ROWS_PER_PAGE);
   }, [topKey]);
 
+  const handleEndReached = (): void => {
+    if (visibleData.length === rowLimit) {
+      setRowLimit(rowLimit + ROWS_PER_PAGE);
+    }
+  };
+
   return (
     <View style={styles.frame}>
       <FlashList
@@ -41,7 +47,7 @@ const PanelList = <Item,>({
         maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         data={visibleData}
-        onEndReached={() => setRowLimit(visibleData.length + ROWS_PER_PAGE)}
+        onEndReached={handleEndReached}
         {...props}
       />
     </View>

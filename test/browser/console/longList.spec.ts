@@ -1,0 +1,43 @@
+import {expect} from '@playwright/test';
+import {ok} from '../../support/testClient';
+import {test} from '../support/fixtures';
+import {getRegion, getSearchInput} from './helpers';
+
+/** More than two of the list's pages. */
+const PARTICIPANT_COUNT = 2100;
+const LAST_NAME = `Runner ${PARTICIPANT_COUNT}`;
+
+test.beforeEach(async ({race}) => {
+  const rows = Array.from(
+    {length: PARTICIPANT_COUNT},
+    (_, index) => `${index + 1},Runner ${index + 1}`,
+  );
+  await ok(
+    race.organiser.post(
+      `/events/${race.event.id}/participants/import`,
+      Buffer.from(['bib,name', ...rows].join('\n')),
+    ),
+  );
+});
+
+test('scrolling reaches the last participant of a long list', async ({
+  consolePage: page,
+}) => {
+  const list = getRegion(page, 'Participants');
+  await list.getByText('Runner 1', {exact: true}).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(list.getByText(LAST_NAME)).toBeInViewport({timeout: 500});
+  }).toPass();
+});
+
+test('a search finds the last participant of a long list', async ({
+  consolePage: page,
+}) => {
+  await getSearchInput(page).fill(String(PARTICIPANT_COUNT));
+
+  await expect(
+    getRegion(page, 'Participants').getByText(LAST_NAME),
+  ).toBeInViewport();
+});
