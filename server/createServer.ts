@@ -91,6 +91,7 @@ export const createServer = async (
     tracking: createTracking(foundation),
   };
   app.addHook('preClose', () => jobs.stop());
+  app.addHook('preClose', () => background.stopJobs());
   app.addHook('onClose', () => db.destroy());
   app.addHook('onClose', () => background.close());
 

@@ -26,7 +26,7 @@ export const acceptJson = (app: FastifyInstance): void => {
   });
 };
 
-/** The routes of this plugin get their JSON body as a string. */
+/** The routes of this plugin get their JSON body as a string, which is empty for a request without one. */
 export const acceptUnparsedJson = (scope: FastifyInstance): void => {
   scope.removeContentTypeParser('application/json');
   scope.addContentTypeParser(

@@ -6,11 +6,11 @@ import type {Job} from '../jobs';
 import {MailRefused} from './mailer';
 import type {Mail, Mailer} from './mailer';
 
-export const MAILS_AT_ONCE = 4;
-const POLL_MS = 500;
-const LONGEST_RETRY_MS = 20 * SECOND_MS;
-/** A claimed mail falls due again after this, in case its process has died. */
-const CLAIM_MS = MINUTE_MS;
+export const MAIL_CONCURRENCY = 4;
+export const MAIL_POLL_INTERVAL_MS = 500;
+const MAX_RETRY_DELAY_MS = 20 * SECOND_MS;
+/** A claim expires after this, so that another process sends the mail of one that crashed. */
+const CLAIM_TIMEOUT_MS = MINUTE_MS;
 
 export type QueuedMail = Selectable<Tables['mailOutbox']>;
 export type MailLane = QueuedMail['lane'];
@@ -23,7 +23,7 @@ export const startMailDelivery = (
   mailer: Mailer,
   composeByLane: Record<MailLane, Compose>,
 ): Record<MailLane, Job> => {
-  const claim = (lane: MailLane): Promise<QueuedMail[]> =>
+  const claimMails = (lane: MailLane): Promise<QueuedMail[]> =>
     db
       .with('due', query =>
         query
@@ -34,7 +34,7 @@ export const startMailDelivery = (
           .where('dueAt', '<=', new Date(clock.now()))
           .orderBy('dueAt')
           .orderBy('id')
-          .limit(MAILS_AT_ONCE)
+          .limit(MAIL_CONCURRENCY)
           .forUpdate()
           .skipLocked(),
       )
@@ -43,34 +43,37 @@ export const startMailDelivery = (
       .whereRef('due.id', '=', 'mailOutbox.id')
       .set(eb => ({
         attempts: eb('attempts', '+', 1),
-        dueAt: new Date(clock.now() + CLAIM_MS),
+        dueAt: new Date(clock.now() + CLAIM_TIMEOUT_MS),
       }))
       .returningAll('mailOutbox')
       .execute();
 
-  const afterFailure = (queued: QueuedMail, error: Error): Outcome => {
+  const handleFailure = (queued: QueuedMail, error: Error): Outcome => {
     const {id, lane, attempts, expiresAt} = queued;
-    const givenUp =
+    const isFinalFailure =
       error instanceof MailRefused || expiresAt.getTime() <= clock.now();
-    if (givenUp || attempts === 1) {
-      // The mail server's own words may quote a subject, which can hold a code.
+    if (isFinalFailure || attempts === 1) {
+      // `error.message` is not logged: it may quote the subject, which can contain a code.
       const cause = (error as NodeJS.ErrnoException).code;
-      log.warn({mail: id, lane, cause, givenUp}, 'A mail was not sent');
+      log.warn({mail: id, lane, cause, isFinalFailure}, 'A mail was not sent');
     }
-    const waitMs = Math.min(2 ** (attempts - 1) * SECOND_MS, LONGEST_RETRY_MS);
+    const retryDelayMs = Math.min(
+      2 ** (attempts - 1) * SECOND_MS,
+      MAX_RETRY_DELAY_MS,
+    );
     return {
-      state: givenUp ? 'failed' : 'queued',
+      state: isFinalFailure ? 'failed' : 'queued',
       failure: error.message,
-      dueAt: new Date(clock.now() + waitMs),
+      dueAt: new Date(clock.now() + retryDelayMs),
     };
   };
 
-  const deliver = async (queued: QueuedMail): Promise<Outcome> => {
+  const deliverMail = async (queued: QueuedMail): Promise<Outcome> => {
     const outcome = await composeByLane[queued.lane](queued)
       .then(mail => mailer.send(mail))
       .then(
         (): Outcome => ({state: 'sent', failure: null}),
-        error => afterFailure(queued, error),
+        error => handleFailure(queued, error),
       );
     // A whole mail may hold a sign-in code, so it is kept no longer than needed.
     await (
@@ -82,9 +85,9 @@ export const startMailDelivery = (
   };
 
   const startLane = (lane: MailLane): Job =>
-    jobs.every(`${lane} mail`, POLL_MS, async () => {
-      const claimed = await claim(lane);
-      const outcomes = await Promise.all(claimed.map(deliver));
+    jobs.every(`${lane} mail`, MAIL_POLL_INTERVAL_MS, async () => {
+      const claimed = await claimMails(lane);
+      const outcomes = await Promise.all(claimed.map(deliverMail));
       return outcomes.some(({state}) => state !== 'queued');
     });
 

@@ -2,7 +2,7 @@ import {createTransport} from 'nodemailer';
 import {SECOND_MS} from '../../core/clock';
 import {MailRefused} from './mailer';
 import type {Mailer} from './mailer';
-import {MAILS_AT_ONCE} from './delivery';
+import {MAIL_CONCURRENCY} from './delivery';
 
 export type SmtpMailer = Mailer & {close(): void};
 
@@ -13,7 +13,7 @@ export const createSmtpMailer = (url: string, from: string): SmtpMailer => {
     url,
     pool: true,
     // Enough for both of the outbox's lanes, so that an SOS never waits for a connection.
-    maxConnections: 2 * MAILS_AT_ONCE,
+    maxConnections: 2 * MAIL_CONCURRENCY,
     connectionTimeout: 10 * SECOND_MS,
     greetingTimeout: 10 * SECOND_MS,
     socketTimeout: 20 * SECOND_MS,

@@ -37,9 +37,9 @@ export const pageRoutes: Feature = async (app, {settings, consoleDir}) => {
     app.get(path, PAGE, (_request, reply) => reply.sendFile('index.html'));
   }
   app.get<{Params: {'*': string}}>('/*', PAGE, ({params}, reply) =>
-    reply.sendFile(
-      params['*'],
-      params['*'].startsWith('assets/') ? FOR_EVER : {},
-    ),
+    // @fastify/static does not set `Vary` for precompressed files.
+    reply
+      .header('vary', 'accept-encoding')
+      .sendFile(params['*'], params['*'].startsWith('assets/') ? FOR_EVER : {}),
   );
 };

@@ -46,6 +46,9 @@ export type BackgroundService = {
   readPassageColumns(checkpointId: number): Promise<Uint8Array>;
   readAlerts(eventId: number, state?: AlertState): Promise<Uint8Array>;
   readCsvExport(name: ExportName, viewer: Assignment): Promise<Uint8Array>;
+  /** Starts no more mail or sweeps, and resolves when those in progress have ended. */
+  stopJobs(): Promise<void>;
+  /** Call `stopJobs` first. */
   close(): Promise<void>;
 };
 
@@ -88,8 +91,8 @@ export const startBackgroundService = (
     readAlerts: async (eventId, state) =>
       encodeJson({items: await readEventAlerts(db, eventId, state)}),
     readCsvExport: (name, viewer) => readCsvExport(db, name, viewer),
+    stopJobs: () => jobs.stop(),
     close: async () => {
-      await jobs.stop();
       await Promise.all([db.destroy(), markersDb.destroy()]);
     },
   };

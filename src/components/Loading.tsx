@@ -11,7 +11,7 @@ type LoadingProps = {
   query?: {error: Error | null; refetch(): unknown};
 };
 
-/** Stands where data will be: a progress indicator, or why the query failed. */
+/** The placeholder for pending data: a progress indicator, or `query.error`. */
 const Loading = ({what, query}: LoadingProps): ReactElement => {
   const wide = useWide();
   if (query?.error) {

@@ -73,6 +73,11 @@ describe('the console', () => {
     },
   );
 
+  test('tells caches that an asset varies with Accept-Encoding', async () => {
+    const {headers} = await get('/assets/app.js');
+    expect(headers.get('vary')).toBe('accept-encoding');
+  });
+
   test('may load its tiles, over plain http too, and cannot be framed', async () => {
     const {headers} = await get('/');
     const policy = headers.get('content-security-policy');

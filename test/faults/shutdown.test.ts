@@ -1,6 +1,9 @@
 import {once} from 'node:events';
 import {connect} from 'node:net';
+import {setTimeout as delay} from 'node:timers/promises';
 import {runWithDeployment} from '../../bench/support/deployment';
+import {MAIL_POLL_INTERVAL_MS} from '../../server/mail/delivery';
+import {queueUrgentMail} from '../../server/mail/outbox';
 import {runWithRunnersLocked, waitForBlockedQuery} from '../support/rowLocks';
 import {ok} from '../support/testClient';
 import {startTestServer} from '../support/testServer';
@@ -43,6 +46,28 @@ test.each(['url', 'uploadUrl'])(
       expect(await pending.exitCode).toBe(0);
     }),
 );
+
+// The drain timeout could interrupt such a mail, whose claim would then delay it by a minute.
+test('a draining process leaves newly queued mail to other processes', () =>
+  runWithDeployment(async deployment => {
+    const {db} = deployment;
+    const server = await startServer(deployment);
+    const {phones} = await seedEvent(deployment, server, 1);
+    const pending = await runWithRunnersLocked(db, phones, async () => {
+      const upload = uploadPoint(server, phones[0], 1);
+      await waitForBlockedQuery(db);
+      const exitCode = server.stop('SIGTERM');
+      await waitForListenerToClose(server.url);
+      const mail = {to: 'operator@example.org', subject: 'SOS', text: 'SOS'};
+      await queueUrgentMail(db, Date.now(), [mail]);
+      await delay(3 * MAIL_POLL_INTERVAL_MS);
+      return [upload, exitCode];
+    });
+    await Promise.all(pending);
+    expect(
+      await db.selectFrom('mailOutbox').select('attempts').execute(),
+    ).toEqual([{attempts: 0}]);
+  }));
 
 test('shutdown closes a connection that never sent a request', async () => {
   const server = await startTestServer();

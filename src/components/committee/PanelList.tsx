@@ -8,8 +8,8 @@ import {useVisibleListData} from '../useVisibleListData';
 
 // FlashList would keep the first row in place, and so hide a new SOS above it.
 const SCROLL_ANCHORING = {disabled: true};
-/** FlashList builds a layout for every row whenever their count grows, so it gets a long list in pages. */
-const ROWS_PER_PAGE = 1000;
+/** FlashList builds a layout for every row whenever their count grows, so it gets a long list only as the user scrolls. */
+const INITIAL_ROW_LIMIT = 1000;
 /** FlashList's default on a phone. Its web default renders twice as many hidden rows. */
 const DRAW_DISTANCE = 250;
 
@@ -24,16 +24,16 @@ const PanelList = <Item,>({
   ...props
 }: PanelListProps<Item>): ReactElement => {
   const list = useRef<FlashListRef<Item>>(null);
-  const [rowLimit, setRowLimit] = useState(ROWS_PER_PAGE);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
   const visibleData = useVisibleListData(data?.slice(0, rowLimit) ?? []);
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
-    setRowLimit(ROWS_PER_PAGE);
+    setRowLimit(INITIAL_ROW_LIMIT);
   }, [topKey]);
 
   const handleEndReached = (): void => {
     if (visibleData.length === rowLimit) {
-      setRowLimit(rowLimit + ROWS_PER_PAGE);
+      setRowLimit(2 * rowLimit);
     }
   };
 

@@ -3,7 +3,7 @@ import {ok} from '../../support/testClient';
 import {test} from '../support/fixtures';
 import {getRegion, getSearchInput} from './helpers';
 
-/** More than two of the list's pages. */
+/** The list must extend its row limit twice to show this many. */
 const PARTICIPANT_COUNT = 2100;
 const LAST_NAME = `Runner ${PARTICIPANT_COUNT}`;
 
