@@ -1,3 +1,4 @@
+import {setTimeout as delay} from 'node:timers/promises';
 import type {Selectable} from 'kysely';
 import {MINUTE_MS, SECOND_MS} from '../../core/clock';
 import type {Foundation} from '../context';
@@ -8,6 +9,8 @@ import type {Mail, Mailer} from './mailer';
 
 export const MAIL_CONCURRENCY = 4;
 export const MAIL_POLL_INTERVAL_MS = 500;
+/** Limits code mail to 40 a second. Against a fast mail server it would take a whole core from uploads. */
+const MIN_BATCH_DURATION_MS = {urgent: 0, codes: 100};
 const MAX_RETRY_DELAY_MS = 20 * SECOND_MS;
 /** A claim expires after this, so that another process sends the mail of one that crashed. */
 const CLAIM_TIMEOUT_MS = MINUTE_MS;
@@ -87,7 +90,13 @@ export const startMailDelivery = (
   const startLane = (lane: MailLane): Job =>
     jobs.every(`${lane} mail`, MAIL_POLL_INTERVAL_MS, async () => {
       const claimed = await claimMails(lane);
-      const outcomes = await Promise.all(claimed.map(deliverMail));
+      if (claimed.length === 0) {
+        return false;
+      }
+      const [outcomes] = await Promise.all([
+        Promise.all(claimed.map(deliverMail)),
+        delay(MIN_BATCH_DURATION_MS[lane]),
+      ]);
       return outcomes.some(({state}) => state !== 'queued');
     });
 

@@ -21,7 +21,12 @@ type QueueEntry<Upload, Answer> = {
   reject(error: Error): void;
 };
 
-export const GROUPS_PER_LANE = 3;
+export const CONNECTIONS_PER_LANE = 3;
+/** A group stays in flight until it is answered, so live uploads need more to use every connection. */
+const GROUPS_PER_LANE = {
+  live: 2 * CONNECTIONS_PER_LANE,
+  backlog: CONNECTIONS_PER_LANE,
+};
 /** An SOS takes a dozen event loop iterations to reach a console, so each must be short. */
 const RESPONSES_PER_ITERATION = {live: 20, backlog: 6};
 /** About 1,000 points. */
@@ -139,7 +144,7 @@ export const createGroupCommit = <Upload extends Queued, Answer>(
   const getGroupLimit = (lane: Lane): number =>
     lane === lanes.backlog && lanes.live.queue.length > MAX_GROUP_UPLOADS
       ? 1
-      : GROUPS_PER_LANE;
+      : GROUPS_PER_LANE[lane.name];
 
   const canStartGroup = (lane: Lane): boolean =>
     lane.inFlightCount === 0 ||

@@ -2,7 +2,7 @@ import {SECOND_MS} from '../../core/clock';
 import type {Clock} from '../../core/clock';
 import {openDatabase, openPool} from '../db/database';
 import {enablePreparedStatements} from '../db/preparedStatements';
-import {GROUPS_PER_LANE} from './groupCommit';
+import {CONNECTIONS_PER_LANE} from './groupCommit';
 import {createRaceReader} from './races';
 import {createUploadTransaction} from './storeUploads';
 import type {UploadTransaction} from './storeUploads';
@@ -24,7 +24,7 @@ export const openUploadStore = (
 ): UploadStore => {
   const pool = openPool(
     databaseUrl,
-    GROUPS_PER_LANE,
+    CONNECTIONS_PER_LANE,
     DATABASE_TIMEOUT_MS,
     PLANNER_OPTIONS,
   );
