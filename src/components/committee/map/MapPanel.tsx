@@ -9,6 +9,7 @@ import {everyone, onCourse, withMarker} from '../../../live/filters';
 import {isAlwaysVisible} from '../../../live/map/buildPins';
 import {useTrail} from '../../../live/participantQueries';
 import {useField, useRunner} from '../../../live/useField';
+import {useRoster} from '../../../live/useRoster';
 import {
   centreOn,
   showList,
@@ -54,6 +55,7 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
   const wide = useWide();
   const openParticipant = useOpenParticipant();
   const {runners} = useField();
+  const hasRosterFailed = useRoster(event.id).isError;
   const courseId = useCourseId(event);
   const courses = useCourseRoutes(event, courseId);
   const filter = useViewStore(state => state.mapFilter);
@@ -140,9 +142,9 @@ const MapPanel = ({event, selectedId}: MapPanelProps): ReactElement => {
         </View>
       </View>
       <View style={[styles.panel, !wide && styles.sheet]}>
-        {runners ? (
+        {runners || !hasRosterFailed ? (
           <StateCounts
-            runners={onCourse(runners, courseId)}
+            runners={runners && onCourse(runners, courseId)}
             chosen={filter}
             onChoose={handleFilterChange}
           />

@@ -16,7 +16,8 @@ import MarkerShape from '../MarkerShape';
 const ONE_LINE_FROM = 560;
 
 type StateCountsProps = {
-  runners: readonly Runner[];
+  /** Null while loading. The tiles already take their space, so that the map is not resized. */
+  runners: readonly Runner[] | null;
   chosen: Marker | null;
   onChoose(marker: Marker | null): void;
 };
@@ -28,7 +29,7 @@ const StateCounts = ({
   onChoose,
 }: StateCountsProps): ReactElement => {
   const [oneLine, setOneLine] = useState(false);
-  const counts = countMarkers(runners);
+  const counts = countMarkers(runners ?? []);
 
   const renderCount = (marker: Marker): ReactElement => {
     const checked = marker === chosen;
@@ -36,12 +37,13 @@ const StateCounts = ({
       isUrgent(marker) && counts[marker] > 0
         ? tones[markerTones[marker]]
         : undefined;
+    const count = runners && numberText(counts[marker]);
     return (
       <Tappable
         key={marker}
         role="checkbox"
         aria-checked={checked}
-        aria-label={`${markerWords[marker]}: ${numberText(counts[marker])}`}
+        aria-label={`${markerWords[marker]}: ${count ?? 'loading'}`}
         onPress={() => onChoose(checked ? null : marker)}
         style={[
           styles.count,
@@ -62,7 +64,7 @@ const StateCounts = ({
             variant={oneLine ? 'title' : 'heading'}
             color={tone?.ink}
             maxFontSizeMultiplier={1.2}>
-            {numberText(counts[marker])}
+            {count ?? '…'}
           </AppText>
         </View>
         <AppText
