@@ -34,6 +34,7 @@ const MAX_GROUP_BODY_LENGTH = 128 * 1024;
 const MAX_GROUP_UPLOADS = 200;
 /** While a group is in flight, a smaller one is not worth a transaction of its own. */
 const MIN_CONCURRENT_GROUP_UPLOADS = 110;
+export const MAX_IN_FLIGHT_UPLOADS = GROUPS_PER_LANE.live * MAX_GROUP_UPLOADS;
 export const MAX_WAITING_UPLOADS = 6000;
 /** By then the phone is about to give up and send it again. */
 const MAX_WAIT_MS = 10 * SECOND_MS;

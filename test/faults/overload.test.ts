@@ -8,7 +8,10 @@ import {openLiveStream} from '../../bench/support/liveStream';
 import type {StreamAddress} from '../../bench/support/liveStream';
 import type {ServerProcess} from '../../bench/support/serverProcess';
 import {RAISE_AGAIN} from '../../server/alerts/raiseAgain';
-import {MAX_WAITING_UPLOADS} from '../../server/tracking/groupCommit';
+import {
+  MAX_IN_FLIGHT_UPLOADS,
+  MAX_WAITING_UPLOADS,
+} from '../../server/tracking/groupCommit';
 import {runWithRunnersLocked, waitForBlockedQuery} from '../support/rowLocks';
 import {StreamRecorder} from '../support/streamRecorder';
 import {createTestClient, ok} from '../support/testClient';
@@ -42,8 +45,7 @@ describe('a full upload queue', () => {
     const {phones} = event;
     const {hostname, port} = new URL(server.url);
     const socket = connect(Number(port), hostname).resume();
-    // The surplus covers the uploads that leave the queue for blocked transactions.
-    const requestCount = MAX_WAITING_UPLOADS + 500;
+    const requestCount = MAX_WAITING_UPLOADS + MAX_IN_FLIGHT_UPLOADS;
     for (let index = 0; index < requestCount; index++) {
       const phone = phones[index % phones.length];
       socket.write(

@@ -2,6 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 import fc from 'fast-check';
 import {
   createGroupCommit,
+  MAX_IN_FLIGHT_UPLOADS,
   MAX_WAITING_UPLOADS,
 } from '../../server/tracking/groupCommit';
 import type {LaneName, Queued} from '../../server/tracking/groupCommit';
@@ -49,7 +50,7 @@ test('a failing upload does not fail the rest of its group', async () => {
 
 test('an upload over the queue limit is rejected with 503', async () => {
   const {results} = await submitUploads(
-    buildUploads(MAX_WAITING_UPLOADS + 500),
+    buildUploads(MAX_WAITING_UPLOADS + MAX_IN_FLIGHT_UPLOADS + 1),
   );
   expect(results[MAX_WAITING_UPLOADS - 1]).toBe(MAX_WAITING_UPLOADS - 1);
   expect(results.at(-1)).toMatchObject({status: 503});
