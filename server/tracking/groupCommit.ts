@@ -27,8 +27,8 @@ const GROUPS_PER_LANE = {
   live: 2 * CONNECTIONS_PER_LANE,
   backlog: CONNECTIONS_PER_LANE,
 };
-/** An SOS takes a dozen event loop iterations to reach a console, so each must be short. */
-const RESPONSES_PER_ITERATION = {live: 20, backlog: 6};
+/** For each group. An SOS takes a dozen event loop iterations to reach a console, so each must be short. */
+const RESPONSES_PER_ITERATION = {live: 8, backlog: 6};
 /** About 1,000 points. */
 const MAX_GROUP_BODY_LENGTH = 128 * 1024;
 const MAX_GROUP_UPLOADS = 200;
