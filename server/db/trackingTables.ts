@@ -77,3 +77,16 @@ export type TrackingTables = {
   closingEvents: {eventId: number; lastParticipantId: number};
   watch: {onlyRow: Generated<boolean>; keptAt: Date; resumedAt: Date | null};
 };
+
+/** The columns of `runners` that staff see, except `fixAt`, which readers convert. */
+export const TRACKING_COLUMNS = [
+  'phoneState',
+  'raceStatus',
+  'routeStatus',
+  'stale',
+  'notMoving',
+  'lat',
+  'lon',
+  'progressM',
+  'battery',
+] as const;

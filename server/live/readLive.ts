@@ -12,6 +12,7 @@ import {readUnresolvedAlerts} from '../alerts/readAlerts';
 import {openDatabase, openPool} from '../db/database';
 import type {Db} from '../db/database';
 import {readColumns, toEpochMs} from '../db/readColumns';
+import {TRACKING_COLUMNS} from '../db/trackingTables';
 import {changedBetween} from './moment';
 import type {Moment} from './moment';
 
@@ -22,18 +23,7 @@ export type Present = {
   admitted: string[];
 };
 
-const MARKER_COLUMNS = [
-  'participantId',
-  'phoneState',
-  'raceStatus',
-  'routeStatus',
-  'stale',
-  'notMoving',
-  'lat',
-  'lon',
-  'progressM',
-  'battery',
-] as const;
+const MARKER_COLUMNS = ['participantId', ...TRACKING_COLUMNS] as const;
 const ORIGIN_SAMPLE = 101;
 const ROWS_PER_PAGE = 8000;
 const POOL_CONNECTIONS = 2;

@@ -6,6 +6,7 @@ import {markerOf} from '../../core/rules/marker';
 import type {Db, Tables} from '../db/database';
 import {readRowsByColumn, toEpochMs} from '../db/readColumns';
 import type {ListPage} from '../db/serializeList';
+import {TRACKING_COLUMNS} from '../db/trackingTables';
 import {notFound} from '../http/errors';
 
 type ParticipantQuery = SelectQueryBuilder<
@@ -23,18 +24,6 @@ const ENTRY_COLUMNS = [
   'phone',
   'code',
   'deviceId',
-] as const;
-
-const TRACKING_COLUMNS = [
-  'phoneState',
-  'raceStatus',
-  'routeStatus',
-  'stale',
-  'notMoving',
-  'lat',
-  'lon',
-  'progressM',
-  'battery',
 ] as const;
 
 type ParticipantRow = Pick<
