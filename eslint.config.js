@@ -46,6 +46,16 @@ module.exports = [
     },
   },
   {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/components/VirtualList.tsx'],
+    rules: {
+      'react/forbid-elements': [
+        'error',
+        {forbid: [{element: 'FlashList', message: 'use VirtualList.'}]},
+      ],
+    },
+  },
+  {
     files: ['src/tasks/**'],
     rules: {
       'no-restricted-syntax': [

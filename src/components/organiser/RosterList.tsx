@@ -1,6 +1,4 @@
-import {FlashList} from '@shopify/flash-list';
-import type {FlashListRef} from '@shopify/flash-list';
-import {useDeferredValue, useMemo, useRef, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import type {Roster, RosterEntry} from '../../live/roster';
@@ -8,8 +6,8 @@ import {searchPeople} from '../../live/search';
 import {space} from '../../theme';
 import AppText from '../AppText';
 import TextField from '../TextField';
-import {useVisibleListData} from '../useVisibleListData';
 import {useWide} from '../useWide';
+import VirtualList from '../VirtualList';
 
 type RosterListProps = {
   people: Roster;
@@ -26,28 +24,19 @@ const RosterList = ({
   panel,
 }: RosterListProps): ReactElement => {
   const wide = useWide();
-  const listRef = useRef<FlashListRef<RosterEntry>>(null);
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matches = useMemo(
     () => searchPeople(people, deferredQuery),
     [people, deferredQuery],
   );
-  const visibleMatches = useVisibleListData(matches);
-
-  const handleQueryChange = (text: string): void => {
-    setQuery(text);
-    if (wide) {
-      listRef.current?.scrollToTop({animated: false});
-    }
-  };
 
   const searchField = (people.length > 0 || query !== '') && (
     <TextField
       search
       label="Search by bib or name"
       value={query}
-      onChangeText={handleQueryChange}
+      onChangeText={setQuery}
     />
   );
 
@@ -55,13 +44,11 @@ const RosterList = ({
     <View style={styles.columns}>
       <View style={styles.list}>
         {wide && <View style={styles.above}>{searchField}</View>}
-        <FlashList
-          ref={listRef}
-          data={visibleMatches}
+        <VirtualList
+          topKey={wide ? deferredQuery : undefined}
+          data={matches}
           keyExtractor={({id}) => id}
           renderItem={({item}) => renderPerson(item)}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{disabled: true}}
           ListHeaderComponent={
             wide ? null : (
               <View style={styles.above}>
