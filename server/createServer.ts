@@ -12,7 +12,7 @@ import {features} from './features';
 import {acceptJson, MAX_JSON_BYTES} from './http/bodies';
 import {closeIdleConnectionsOnShutdown} from './http/connections';
 import {answerError, notFound} from './http/errors';
-import {loggerOptions} from './http/logging';
+import {getLoggerOptions} from './http/logging';
 import type {LogStream} from './http/logging';
 import {createJobs} from './jobs';
 import {describeApi} from './service/openApi';
@@ -38,7 +38,7 @@ const SLOWEST_REQUEST_MS = 5 * MINUTE_MS;
 
 const createApp = ({settings, logStream}: ServerParts): FastifyInstance => {
   const app = Fastify({
-    logger: loggerOptions(settings.logLevel, logStream),
+    logger: {...getLoggerOptions(settings.logLevel), stream: logStream},
     logController: new LogController({disableRequestLogging: true}),
     // Requests are not logged, so a child logger per request would only cost CPU.
     childLoggerFactory: logger => logger,

@@ -1,5 +1,6 @@
-import type {FastifyError, FastifyServerOptions} from 'fastify';
+import type {FastifyError, FastifyRequest} from 'fastify';
 import {DatabaseError} from 'pg';
+import type {LoggerOptions} from 'pino';
 
 export type LogStream = {write(line: string): void};
 
@@ -22,14 +23,13 @@ export const redactError = (error: FastifyError): RedactedError => {
   };
 };
 
-export const loggerOptions = (
-  level: string,
-  stream?: LogStream,
-): FastifyServerOptions['logger'] => ({
+export const getLoggerOptions = (level: string): LoggerOptions => ({
   level,
-  stream,
   serializers: {
     err: redactError,
-    req: request => ({method: request.method, url: request.routeOptions?.url}),
+    req: (request: FastifyRequest) => ({
+      method: request.method,
+      url: request.routeOptions?.url,
+    }),
   },
 });

@@ -1,8 +1,5 @@
 import {join} from 'node:path';
-import type {Mailer} from '../mail/mailer';
-import {openUploadStore} from '../tracking/uploadStore';
 import type {UploadStore} from '../tracking/uploadStore';
-import {startBackgroundService} from './backgroundService';
 import type {BackgroundService, ServiceContext} from './backgroundService';
 import {startServiceThread} from './rpc';
 
@@ -20,11 +17,4 @@ export const createThreadedServiceFactory = (
     startServiceThread(join(buildDirectory, 'uploadWorker.mjs'), settings),
   startBackgroundService: ({settings}) =>
     startServiceThread(join(buildDirectory, 'backgroundWorker.mjs'), settings),
-});
-
-/** The services run on the caller's thread, with its clock and log and with `mailer`. */
-export const createInlineServiceFactory = (mailer: Mailer): ServiceFactory => ({
-  startUploadStore: ({settings, clock}) =>
-    openUploadStore(settings.databaseUrl, clock),
-  startBackgroundService: context => startBackgroundService(context, mailer),
 });

@@ -1,10 +1,10 @@
 import {createThrowawayDatabase} from '../../dev/database';
+import {createInlineServiceFactory} from '../../dev/inlineServiceFactory';
 import {createServer} from '../../server/createServer';
 import {openDatabase, openPool} from '../../server/db/database';
 import type {Db} from '../../server/db/database';
 import type {Mailer} from '../../server/mail/mailer';
 import {readSettings} from '../../server/settings';
-import {createInlineServiceFactory} from '../../server/workers/serviceFactory';
 import {createMovableClock} from './movableClock';
 import type {MovableClock} from './movableClock';
 import {RecordingMailer} from './recordingMailer';
