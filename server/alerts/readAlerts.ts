@@ -1,5 +1,5 @@
 import type {ExpressionBuilder, Expression, SqlBool} from 'kysely';
-import type {Alert, AlertState} from '../../core/api/alerts';
+import type {Alert, AlertState, AlertType} from '../../core/api/alerts';
 import type {Db, Tables} from '../db/database';
 import {inTurns} from '../inTurns';
 
@@ -78,30 +78,31 @@ export const readUnresolvedAlerts = (
     eb(`alerts.${owner}`, '=', id).and('alerts.resolvedAt', 'is', null),
   );
 
-const readLastResolvedAlerts = (db: Db, eventId: number): Promise<Alert[]> =>
-  readAlerts(db, eb =>
-    eb(
-      'alerts.id',
-      'in',
-      db
-        .selectFrom('alerts')
-        .select('id')
-        .where('eventId', '=', eventId)
-        .where('resolvedAt', 'is not', null)
-        .orderBy('resolvedAt', 'desc')
-        .orderBy('id', 'desc')
-        .limit(RESOLVED_LISTED),
-    ),
-  );
+/** Without `state`, the unresolved alerts match. */
+export type AlertQuery = {
+  eventId: number;
+  state?: AlertState;
+  type?: AlertType;
+};
 
-/** Without `state`, returns the unresolved alerts. */
-export const readEventAlerts = async (
+export const readEventAlerts = (
   db: Db,
-  eventId: number,
-  state?: AlertState,
+  {eventId, state, type}: AlertQuery,
 ): Promise<Alert[]> => {
-  const alerts = await (state === 'resolved'
-    ? readLastResolvedAlerts(db, eventId)
-    : readUnresolvedAlerts(db, 'eventId', eventId));
-  return alerts.filter(alert => !state || alert.state === state);
+  let ids = db.selectFrom('alerts').select('id').where('eventId', '=', eventId);
+  if (type) {
+    ids = ids.where('type', '=', type);
+  }
+  if (state) {
+    ids = ids.where('state', '=', state);
+  }
+  ids =
+    state === 'resolved'
+      ? ids
+          .where('resolvedAt', 'is not', null)
+          .orderBy('resolvedAt', 'desc')
+          .orderBy('id', 'desc')
+          .limit(RESOLVED_LISTED)
+      : ids.where('resolvedAt', 'is', null);
+  return readAlerts(db, eb => eb('alerts.id', 'in', ids));
 };

@@ -2,6 +2,7 @@ import {
   alert,
   alertChange,
   alertState,
+  alertType,
   sosRequest,
 } from '../../core/api/alerts';
 import {listOf} from '../../core/api/common';
@@ -60,12 +61,15 @@ export const alertRoutes: Feature = async (app, context) => {
       schema: {
         summary:
           'List the unresolved alerts, or the last 200 resolved, newest first',
-        querystring: eventIdQuery.extend({state: alertState.optional()}),
+        querystring: eventIdQuery.extend({
+          state: alertState.optional(),
+          type: alertType.optional(),
+        }),
         response: {200: listOf(alert)},
       },
     },
-    async ({query: {eventId, state}}, reply) =>
-      sendJson(reply, await background.readAlerts(eventId, state)),
+    async ({query}, reply) =>
+      sendJson(reply, await background.readAlerts(query)),
   );
 
   app.patch(
