@@ -55,7 +55,7 @@ const IncidentLog = ({
   const draft = useDraft([path, participantId].join(), noteInput.shape.text);
   const note = useStaffAction(async (_, text: string) => {
     const answer = await api.post(path, {text, participantId});
-    draft.clear();
+    draft.clearSubmitted();
     return answer;
   });
   const download = useDownload();

@@ -31,7 +31,7 @@ const MessageForm = ({
   const [unconfirmed, setUnconfirmed] = useState<string | null>(null);
   const sending = useStaffAction(async (api, text: string) => {
     const answer = await api.post(path, {...to, text});
-    draft.clear();
+    draft.clearSubmitted();
     return answer;
   });
 

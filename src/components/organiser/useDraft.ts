@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import type {z} from 'zod';
 import {create} from 'zustand';
 import {useStaffStore} from '../../stores/staffStore';
@@ -8,7 +8,8 @@ type Draft = {
   field: Pick<TextFieldProps, 'value' | 'error' | 'onChangeText'>;
   /** Hands the text on if it keeps the rule, and otherwise shows why not. */
   submit(onValid: (text: string) => void): void;
-  clear(): void;
+  /** Removes the submitted text, and keeps whatever has been typed since. */
+  clearSubmitted(): void;
 };
 
 const useDraftStore = create<Record<string, string>>(() => ({}));
@@ -23,6 +24,7 @@ useStaffStore.subscribe(({ended}) => {
 export const useDraft = (key: string, rule: z.ZodString): Draft => {
   const value = useDraftStore(drafts => drafts[key] ?? '');
   const [error, setError] = useState<string>();
+  const submittedValue = useRef('');
 
   const onChangeText = (text: string): void => {
     setError(undefined);
@@ -32,11 +34,19 @@ export const useDraft = (key: string, rule: z.ZodString): Draft => {
   return {
     field: {value, error, onChangeText},
     submit: onValid => {
+      submittedValue.current = value;
       const checked = rule.safeParse(value);
       return checked.success
         ? onValid(checked.data)
         : setError(checked.error.issues[0].message);
     },
-    clear: () => onChangeText(''),
+    clearSubmitted: () => {
+      const currentValue = useDraftStore.getState()[key] ?? '';
+      if (currentValue.startsWith(submittedValue.current)) {
+        onChangeText(
+          currentValue.slice(submittedValue.current.length).trimStart(),
+        );
+      }
+    },
   };
 };
