@@ -44,10 +44,15 @@ const VirtualList = <Item,>({
   const isHidden = !useIsFocused() && Platform.OS === 'web';
   const rows = isHidden ? [] : data.slice(0, rowLimit);
 
+  // A hidden list cannot scroll, so a new `topKey` is applied when it is shown again.
+  const appliedTopKey = useRef(topKey);
   useEffect(() => {
-    list.current?.scrollToTop({animated: false});
-    setRowLimit(INITIAL_ROW_LIMIT);
-  }, [topKey]);
+    if (!isHidden && appliedTopKey.current !== topKey) {
+      appliedTopKey.current = topKey;
+      list.current?.scrollToTop({animated: false});
+      setRowLimit(INITIAL_ROW_LIMIT);
+    }
+  }, [isHidden, topKey]);
 
   const handleEndReached = (): void => {
     if (rows.length === rowLimit) {

@@ -11,6 +11,8 @@ import VirtualList from '../VirtualList';
 
 type RosterListProps = {
   people: Roster;
+  /** Identifies the filter that produced `people`. */
+  filterKey?: string;
   renderPerson(person: RosterEntry): ReactElement;
   emptyText?: string;
   /** Beside the list on a laptop. On a phone it is above, and scrolls away with it. */
@@ -19,6 +21,7 @@ type RosterListProps = {
 
 const RosterList = ({
   people,
+  filterKey,
   renderPerson,
   emptyText,
   panel,
@@ -45,7 +48,7 @@ const RosterList = ({
       <View style={styles.list}>
         {wide && <View style={styles.above}>{searchField}</View>}
         <VirtualList
-          topKey={wide ? deferredQuery : undefined}
+          topKey={wide ? [filterKey, deferredQuery].join() : undefined}
           data={matches}
           keyExtractor={({id}) => id}
           renderItem={({item}) => renderPerson(item)}

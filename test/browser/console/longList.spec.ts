@@ -41,3 +41,21 @@ test('a search finds the last participant of a long list', async ({
     getRegion(page, 'Participants').getByText(LAST_NAME),
   ).toBeInViewport();
 });
+
+test('a readiness filter scrolls its list to the top', async ({
+  race,
+  openConsole,
+}) => {
+  const page = await openConsole({
+    staff: race.organiser,
+    path: `/console/events/${race.event.id}/readiness`,
+  });
+  const firstRow = page.getByText('Runner 1', {exact: true});
+  await firstRow.hover();
+  await page.mouse.wheel(0, 10_000);
+  await expect(firstRow).not.toBeInViewport();
+
+  await page.getByRole('button', {name: /Not joined.*2,100/}).click();
+
+  await expect(firstRow).toBeInViewport();
+});

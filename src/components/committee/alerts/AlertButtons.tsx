@@ -9,15 +9,24 @@ import Cluster from '../../Cluster';
 import ConfirmDialog from '../../ConfirmDialog';
 import Failure from '../../Failure';
 import {useAlertChange} from './useAlertChange';
+import {useIsSettled} from './useIsSettled';
 
-type AlertButtonsProps = {alert: Alert; resolveLabel: string};
+type AlertButtonsProps = {
+  alert: Alert;
+  /** Must change whenever the list moves this alert on screen. */
+  positionKey: string;
+  resolveLabel: string;
+};
 
 const AlertButtons = ({
   alert,
+  positionKey,
   resolveLabel,
 }: AlertButtonsProps): ReactElement => {
   const change = useAlertChange(alert.id);
   const [sosToResolve, setSosToResolve] = useState<Alert>();
+  // A press just after a move was aimed at the alert that was there before.
+  const isSettled = useIsSettled(positionKey);
   const pending = change.isPending ? change.variables.state : null;
   const handleChange = (
     state: AlertChange['state'],
@@ -32,6 +41,7 @@ const AlertButtons = ({
             kind={alert.type === 'sos' ? 'danger' : 'primary'}
             label="Acknowledge"
             busy={pending === 'acknowledged'}
+            disabled={!isSettled}
             onPress={() => handleChange('acknowledged')}
             style={styles.grow}
           />
@@ -46,7 +56,7 @@ const AlertButtons = ({
           kind="secondary"
           label={resolveLabel}
           busy={pending === 'resolved'}
-          // An SOS needs confirmation: a new one shifts the list, so the press may target another alert.
+          disabled={!isSettled}
           onPress={() =>
             alert.type === 'sos'
               ? setSosToResolve(alert)

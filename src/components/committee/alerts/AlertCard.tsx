@@ -24,6 +24,8 @@ type AlertCardProps = {
   now: number;
   /** For someone in a silent stretch who should have come out of it by then. */
   overdueSince?: number;
+  /** For the buttons of an unresolved alert. */
+  positionKey?: string;
 };
 
 const AlertCard = ({
@@ -31,6 +33,7 @@ const AlertCard = ({
   alert,
   now,
   overdueSince,
+  positionKey = '',
 }: AlertCardProps): ReactElement => {
   const openParticipant = useOpenParticipant();
   const resolved = alert.state === 'resolved';
@@ -74,7 +77,12 @@ const AlertCard = ({
         </AppText>
       ) : (
         // The list reuses this card for other alerts, which must not inherit its errors.
-        <AlertButtons key={alert.id} alert={alert} resolveLabel="Resolve" />
+        <AlertButtons
+          key={alert.id}
+          alert={alert}
+          positionKey={positionKey}
+          resolveLabel="Resolve"
+        />
       )}
     </View>
   );

@@ -46,6 +46,12 @@ const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
     () => board && alertRows(board, tab, event, expanded),
     [board, tab, event, expanded],
   );
+  // Never decreases, so that only a new SOS scrolls the list, and an acknowledgement does not.
+  const [lastSosRaisedAt, setLastSosRaisedAt] = useState('');
+  const [newestSos] = unansweredSos(board);
+  if (newestSos && newestSos.raisedAt > lastSosRaisedAt) {
+    setLastSosRaisedAt(newestSos.raisedAt);
+  }
 
   if (!board || !rows) {
     return <Loading what="alerts" />;
@@ -57,7 +63,7 @@ const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
     .slice(0, MAX_HEADER_ROW_COUNT)
     .filter(row => row.kind === 'alert' && row.alert.type === 'sos');
 
-  const renderRow = (row: AlertRow): ReactElement => {
+  const renderRow = (row: AlertRow, rowIndex: number): ReactElement => {
     switch (row.kind) {
       case 'alert':
         return (
@@ -66,6 +72,7 @@ const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
             alert={row.alert}
             now={now}
             overdueSince={row.overdueSince}
+            positionKey={[rowIndex, lastSosRaisedAt].join()}
           />
         );
       case 'fold':
@@ -95,18 +102,20 @@ const OpenAlerts = ({event, tab}: OpenAlertsProps): ReactElement => {
         />
       )}
       <PanelList
-        topKey={unansweredSos(board)[0]?.raisedAt}
+        topKey={lastSosRaisedAt}
         ListHeaderComponent={
           <>
-            {headerRows.map(row => (
-              <Fragment key={row.key}>{renderRow(row)}</Fragment>
+            {headerRows.map((row, index) => (
+              <Fragment key={row.key}>{renderRow(row, index)}</Fragment>
             ))}
           </>
         }
         data={rows.slice(headerRows.length)}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
-        renderItem={({item}) => renderRow(item)}
+        renderItem={({item, index}) =>
+          renderRow(item, headerRows.length + index)
+        }
       />
     </>
   );

@@ -5,6 +5,7 @@ import {joinFacts} from '../../../live/words';
 import InfoRow from '../../InfoRow';
 import CopyButton from './CopyButton';
 import Identity from './Identity';
+import ParticipantAlerts from './ParticipantAlerts';
 
 type LastKnownPositionProps = {runner: Runner; now: number};
 
@@ -17,6 +18,7 @@ const LastKnownPosition = ({
   return (
     <>
       <Identity person={runner} marker={runner.marker} />
+      <ParticipantAlerts participantId={runner.id} />
       {fix && (
         <>
           <InfoRow

@@ -19,8 +19,8 @@ import MessageComposer from '../../organiser/MessageComposer';
 import ContactRow from './ContactRow';
 import CourseCard from './CourseCard';
 import Identity from './Identity';
+import ParticipantAlerts from './ParticipantAlerts';
 import PassingTimes from './PassingTimes';
-import PersonAlert from './PersonAlert';
 import RaceStatusCard from './RaceStatusCard';
 import Whereabouts from './Whereabouts';
 
@@ -35,20 +35,15 @@ const ParticipantFacts = ({
   person,
   runner,
 }: ParticipantFactsProps): ReactElement => {
-  const {board, now} = useField();
+  const {now} = useField();
   const download = useDownload();
   const {readiness} = person;
   const problems = readiness ? readinessProblems(readiness) : [];
-  const alerts = board?.all
-    .filter(({participantId}) => participantId === person.id)
-    .sort((a, b) => Number(b.type === 'sos') - Number(a.type === 'sos'));
 
   return (
     <>
       <Identity person={person} marker={runner?.marker ?? person.marker} />
-      {alerts?.map(alert => (
-        <PersonAlert key={alert.id} alert={alert} now={now} />
-      ))}
+      <ParticipantAlerts participantId={person.id} />
       <Whereabouts event={event} person={person} runner={runner} now={now} />
       {person.phone !== '' && (
         <ContactRow

@@ -96,6 +96,7 @@ const ReadinessBoard = ({event}: ReadinessBoardProps): ReactElement => {
     <>
       <RosterList
         people={group ? (groups[group] ?? []) : people}
+        filterKey={[courseId, group].join()}
         renderPerson={renderPerson}
         emptyText="Nobody is in this group."
         panel={
