@@ -8,60 +8,79 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, MIN_TARGET, radii, space} from '../theme';
+import {useOpenSos} from '../live/useOpenSos';
+import {colors, radii, space} from '../theme';
 import AppText from './AppText';
 import Cluster from './Cluster';
+import SosBanner from './committee/SosBanner';
 
 type DialogProps = {
   title: string;
+  visible?: boolean;
+  /** Whether a press on the SOS banner also calls `onClose`. */
+  closesOnRespond?: boolean;
   /** Called by the Android back button and the Escape key. */
   onClose(): void;
   buttons: ReactNode;
   children: ReactNode;
 };
 
-/** Visible while mounted. */
+/** A modal blocks the screen's SOS banner, so the dialog renders its own. */
 const Dialog = ({
   title,
+  visible = true,
+  closesOnRespond = true,
   onClose,
   buttons,
   children,
 }: DialogProps): ReactElement => {
   const insets = useSafeAreaInsets();
+  const openSos = useOpenSos();
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   // The two heights are rounded separately, so they can differ by 1 without overflow.
   const isScrollable = contentHeight > viewportHeight + 1;
-  const safeAreaMargins = {
-    // Keeps the first line of the SOS banner visible above a tall dialog.
-    marginTop: insets.top + MIN_TARGET,
-    marginBottom: insets.bottom + space.l,
-  };
 
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       aria-label={title}
       onRequestClose={() => onClose()}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.card, safeAreaMargins]}>
-          <AppText role="heading" variant="title" centred style={styles.header}>
-            {title}
-          </AppText>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            onLayout={({nativeEvent}) =>
-              setViewportHeight(nativeEvent.layout.height)
-            }
-            onContentSizeChange={(_width, height) => setContentHeight(height)}
-            contentContainerStyle={styles.body}>
-            {children}
-          </ScrollView>
-          <Cluster style={[styles.footer, isScrollable && styles.footerShadow]}>
-            {buttons}
-          </Cluster>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, {paddingTop: insets.top}]}>
+        {openSos.length > 0 && (
+          <SosBanner
+            alerts={openSos}
+            onRespond={closesOnRespond ? onClose : undefined}
+          />
+        )}
+        <View style={[styles.cardArea, {marginBottom: insets.bottom}]}>
+          <View style={styles.card}>
+            <AppText
+              role="heading"
+              variant="title"
+              centred
+              style={styles.header}>
+              {title}
+            </AppText>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              onLayout={({nativeEvent}) =>
+                setViewportHeight(nativeEvent.layout.height)
+              }
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
+              contentContainerStyle={styles.body}>
+              {children}
+            </ScrollView>
+            <Cluster
+              style={[styles.footer, isScrollable && styles.footerShadow]}>
+              {buttons}
+            </Cluster>
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -69,11 +88,12 @@ const Dialog = ({
 };
 
 const styles = StyleSheet.create({
-  scrim: {
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  cardArea: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.scrim,
+    paddingVertical: space.l,
   },
   card: {
     flexShrink: 1,

@@ -17,6 +17,8 @@ type ViewState = {
   centred: {participantId: string} | null;
   fieldTab: FieldTab;
   alertsTab: AlertsTab;
+  /** Presses of the SOS banner. Each returns Participant Detail to its top. */
+  respondCount: number;
 };
 
 export const useViewStore = create<ViewState>(() => ({
@@ -27,6 +29,7 @@ export const useViewStore = create<ViewState>(() => ({
   centred: null,
   fieldTab: 'list',
   alertsTab: 'urgent',
+  respondCount: 0,
 }));
 
 export const showList = (listFilter: FieldFilter): void =>

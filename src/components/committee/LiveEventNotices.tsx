@@ -1,25 +1,23 @@
 import type {ReactElement} from 'react';
 import {useWatchedEvent} from '../../api/eventQueries';
 import {useLiveEvents} from '../../live/useLiveEvents';
-import WatchButton from '../organiser/events/WatchButton';
-import NoticeStrip from './NoticeStrip';
+import LiveEventNotice from './LiveEventNotice';
 
-/** One notice per live event, while the watched event is not live. */
-const LiveEventNotices = (): ReactElement[] | null => {
+const LiveEventNotices = (): ReactElement[] => {
   const watchedEvent = useWatchedEvent();
   const liveEvents = useLiveEvents();
-  if (!watchedEvent || liveEvents.some(({id}) => id === watchedEvent.id)) {
-    return null;
-  }
-  return liveEvents.map(event => (
-    <NoticeStrip
-      key={event.id}
-      tone="danger"
-      icon="bell-slash"
-      text={`${event.name} is live, and its alarms do not sound here.`}>
-      <WatchButton event={event} kind="link" />
-    </NoticeStrip>
-  ));
+  const watchedStatus = liveEvents.some(({id}) => id === watchedEvent?.id)
+    ? 'live'
+    : 'not_live';
+  return liveEvents
+    .filter(({id}) => id !== watchedEvent?.id)
+    .map(event => (
+      <LiveEventNotice
+        key={event.id}
+        event={event}
+        watchedStatus={watchedEvent ? watchedStatus : 'none'}
+      />
+    ));
 };
 
 export default LiveEventNotices;

@@ -6,6 +6,7 @@ import {useWatchedEvent} from '../../api/eventQueries';
 import {usePorts} from '../../contexts/PortsContext';
 import {useFieldStore} from '../../live/fieldStore';
 import {useNoticeStore} from '../../live/noticeStore';
+import {useOpenSos} from '../../live/useOpenSos';
 import LiveEventNotices from './LiveEventNotices';
 import NoticeStrip from './NoticeStrip';
 import SosBanner from './SosBanner';
@@ -16,6 +17,7 @@ const Notices = (): ReactElement => {
   const {alarm, push} = usePorts();
   const wide = useWide();
   const event = useWatchedEvent();
+  const openSos = useOpenSos();
   const status = useFieldStore(state => state.status);
   const lostAt = useFieldStore(state =>
     state.status === 'lost' ? state.heardAt : null,
@@ -23,10 +25,12 @@ const Notices = (): ReactElement => {
   const {lostEvent, knowsToStayOpen} = useNoticeStore();
   const blocked = useSyncExternalStore(alarm.onBlockedChange, alarm.isBlocked);
   const mayAlarm = event !== undefined && event.status !== 'closed';
+  const needsStayOpenNotice =
+    mayAlarm && !blocked && !push && !wide && !knowsToStayOpen;
 
   return (
     <View role="region" aria-label="Alarms and notices">
-      <SosBanner />
+      {openSos.length > 0 && <SosBanner alerts={openSos} />}
       <LiveEventNotices />
       {event && status === 'lost' && (
         <NoticeStrip
@@ -61,7 +65,7 @@ const Notices = (): ReactElement => {
           text={`Sound is blocked. ${wide ? 'Click' : 'Tap'} anywhere to hear alarms.`}
         />
       )}
-      {mayAlarm && !blocked && !push && !wide && !knowsToStayOpen && (
+      {needsStayOpenNotice && openSos.length === 0 && (
         <NoticeStrip
           tone="info"
           icon="bell-o"

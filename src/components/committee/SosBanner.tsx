@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {Alert} from '../../../core/api/alerts';
 import {agoText, routeKmText} from '../../../core/format';
-import {unansweredSos} from '../../live/alertBoard';
 import {useFieldStore} from '../../live/fieldStore';
 import {centreOn, useViewStore} from '../../live/viewStore';
 import {joinFacts} from '../../live/words';
@@ -10,36 +9,40 @@ import {colors, radii, space} from '../../theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Tappable from '../Tappable';
-import {useWide} from '../useWide';
 import {useOpenParticipant} from './useOpenParticipant';
 
-/** Stays until every SOS has been acknowledged. */
-const SosBanner = (): ReactElement | null => {
-  const navigation = useNavigation();
-  const wide = useWide();
+type SosBannerProps = {
+  /** At least one, newest first. */
+  alerts: Alert[];
+  /** Set when `alerts` are not from the watched event. */
+  eventName?: string;
+  onRespond?(): void;
+};
+
+const SosBanner = ({
+  alerts: [newest, ...others],
+  eventName,
+  onRespond,
+}: SosBannerProps): ReactElement => {
   const openParticipant = useOpenParticipant();
-  // Not `useField`, whose transition would delay the banner.
-  const {board, now} = useFieldStore();
-  const [newest, ...others] = unansweredSos(board);
-  if (!newest) {
-    return null;
-  }
+  const now = useFieldStore(state => state.now);
 
   const handlePress = (): void => {
+    onRespond?.();
     centreOn(newest.participantId);
-    useViewStore.setState({alertsTab: 'urgent'});
-    if (wide) {
-      openParticipant(newest.participantId);
-    } else {
-      navigation.navigate('Alerts', undefined, {pop: true});
-    }
+    useViewStore.setState(({respondCount}) => ({
+      alertsTab: 'urgent',
+      respondCount: respondCount + 1,
+    }));
+    openParticipant(newest.participantId);
   };
 
   const title = `SOS from ${newest.bib} ${newest.name}`;
   const detail = joinFacts(
+    eventName !== undefined && `In ${eventName}`,
     others.length > 0 && `and ${others.length} more`,
     newest.progressM !== null && routeKmText(newest.progressM),
-    agoText(now - Date.parse(newest.raisedAt)),
+    now > 0 && agoText(now - Date.parse(newest.raisedAt)),
   );
 
   // A child with the alert role is left out of the computed name, hence `aria-label`.

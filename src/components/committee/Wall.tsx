@@ -51,8 +51,8 @@ const Wall = ({state, children}: WallProps): ReactElement => {
   return (
     <Gradient colors={gradient} style={styles.fill}>
       <SafeAreaView edges={wide ? undefined : []} style={styles.fill}>
-        {wide && <WallHeader event={event} tab={tab} />}
         {wide && <Notices />}
+        {wide && <WallHeader event={event} tab={tab} />}
         <View style={styles.columns}>
           {live && tab !== 'Alerts' && (
             <WallColumn

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useFormState} from 'react-hook-form';
@@ -9,6 +10,7 @@ import Dialog from '../Dialog';
 import Failure from '../Failure';
 import {changedFields} from './changedFields';
 import DiscardDialog from './DiscardDialog';
+import {useBlockedExit} from './useBlockedExit';
 
 type FormDialogProps<Values extends FieldValues, Output extends object> = {
   what: string;
@@ -29,7 +31,9 @@ const FormDialog = <Values extends FieldValues, Output extends object>({
   children,
 }: FormDialogProps<Values, Output>): ReactElement => {
   const {isDirty, defaultValues} = useFormState({control: form.control});
+  const isFocused = useIsFocused();
   const [discarding, setDiscarding] = useState(false);
+  const blockedExit = useBlockedExit(isDirty);
   const saving = useStaffAction((api, values: Output) =>
     isNew
       ? api.post(path, values)
@@ -45,6 +49,8 @@ const FormDialog = <Values extends FieldValues, Output extends object>({
   return (
     <Dialog
       title={`${isNew ? 'Add' : 'Edit'} ${what}`}
+      visible={isFocused}
+      closesOnRespond={!isDirty}
       onClose={handleCancel}
       buttons={
         <>
@@ -63,6 +69,12 @@ const FormDialog = <Values extends FieldValues, Output extends object>({
         <DiscardDialog
           onDiscard={onClose}
           onClose={() => setDiscarding(false)}
+        />
+      )}
+      {blockedExit && (
+        <DiscardDialog
+          onDiscard={blockedExit.proceed}
+          onClose={blockedExit.cancel}
         />
       )}
     </Dialog>

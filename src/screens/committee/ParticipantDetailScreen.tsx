@@ -30,6 +30,7 @@ const ParticipantDetailScreen = ({
   const {board, now} = useField();
   const runner = useRunner(participantId);
   const query = useParticipant(participantId, runner);
+  const respondCount = useViewStore(state => state.respondCount);
   const person = query.data;
   const eventId = person?.eventId;
 
@@ -76,7 +77,7 @@ const ParticipantDetailScreen = ({
 
   return (
     <Page
-      key={participantId}
+      key={[participantId, respondCount].join()}
       title="Participant"
       left={
         !wide && (

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {expect} from '@playwright/test';
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import {coordinatesText} from '../../../core/format';
 import {besideRoute} from '../../../dev/simulation/runner';
 import {startRunner} from '../../support/builders';
@@ -60,12 +60,26 @@ export const getStateCount = (page: Page, name: string) =>
 export const getAlertCard = (page: Page, name: string | RegExp) =>
   page.getByRole('group', {name});
 
-export const getSosBanner = (page: Page) =>
-  page.getByRole('button', {name: /SOS from/});
+export const getSosBanner = (scope: Page | Locator) =>
+  scope.getByRole('button', {name: /SOS from/});
 
 /** Aborts the open stream and each later request that matches `urlPattern`, until `page.unrouteAll`. */
 export const blockRequests = async (page: Page, urlPattern = /./) => {
   await expect(page.getByText('Live', {exact: true})).toBeVisible();
   await page.route(urlPattern, request => request.abort());
   await page.evaluate(() => window.stop());
+};
+
+/** Returns a function that reads how many tones the page has started. */
+export const spyOnTones = async (page: Page) => {
+  const counter = await page.evaluateHandle(() => {
+    const state = {toneCount: 0};
+    const {start} = OscillatorNode.prototype;
+    OscillatorNode.prototype.start = function () {
+      state.toneCount += 1;
+      start.call(this);
+    };
+    return state;
+  });
+  return () => counter.evaluate(({toneCount}) => toneCount);
 };

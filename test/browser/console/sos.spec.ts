@@ -1,5 +1,4 @@
 import {expect} from '@playwright/test';
-import type {Page} from '@playwright/test';
 import {SECOND_MS} from '../../../core/clock';
 import {addStaff} from '../../support/builders';
 import {ok} from '../../support/testClient';
@@ -11,26 +10,13 @@ import {
   getHeading,
   getSosBanner,
   getStateCount,
+  spyOnTones,
   TOM,
   ZOE,
 } from './helpers';
 
 const SOS_CARD_NAME = 'SOS: 020 Zoë Müller';
 const SOS_REPEAT_MS = 4 * SECOND_MS;
-
-/** Returns a function that reads how many tones the page has started. */
-const spyOnTones = async (page: Page) => {
-  const counter = await page.evaluateHandle(() => {
-    const state = {toneCount: 0};
-    const {start} = OscillatorNode.prototype;
-    OscillatorNode.prototype.start = function () {
-      state.toneCount += 1;
-      start.call(this);
-    };
-    return state;
-  });
-  return () => counter.evaluate(({toneCount}) => toneCount);
-};
 
 let zoe;
 

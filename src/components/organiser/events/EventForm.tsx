@@ -1,10 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {
-  StackActions,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
-import type {NavigationAction} from '@react-navigation/native';
+import {StackActions, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -26,6 +21,7 @@ import {changedFields} from '../changedFields';
 import Columns from '../Columns';
 import DateTimeField from '../DateTimeField';
 import DiscardDialog from '../DiscardDialog';
+import {useBlockedExit} from '../useBlockedExit';
 import {wallClock} from '../wallClock';
 import SafetyFields from './SafetyFields';
 import TimeZoneField from './TimeZoneField';
@@ -74,9 +70,6 @@ const EventForm = ({event}: EventFormProps): ReactElement => {
     resolver: zodResolver(eventFormSchema),
     defaultValues: initialValues,
   });
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(
-    null,
-  );
   const saveMutation = useStaffAction((api, input: EventInput) =>
     event
       ? api.patch<StaffEvent>(
@@ -86,10 +79,7 @@ const EventForm = ({event}: EventFormProps): ReactElement => {
       : api.post<StaffEvent>('/events', input),
   );
   const savedId = saveMutation.data?.id;
-
-  usePreventRemove(form.formState.isDirty && !savedId, ({data}) =>
-    setBlockedAction(data.action),
-  );
+  const blockedExit = useBlockedExit(form.formState.isDirty && !savedId);
 
   useEffect(() => {
     if (savedId) {
@@ -168,10 +158,10 @@ const EventForm = ({event}: EventFormProps): ReactElement => {
           </>
         }
       />
-      {blockedAction && (
+      {blockedExit && (
         <DiscardDialog
-          onDiscard={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
+          onDiscard={blockedExit.proceed}
+          onClose={blockedExit.cancel}
         />
       )}
     </Page>
