@@ -1,5 +1,5 @@
 import type {ExpressionBuilder, Expression, SqlBool} from 'kysely';
-import type {Alert, AlertState, AlertType} from '../../core/api/alerts';
+import type {Alert, AlertState} from '../../core/api/alerts';
 import type {Db, Tables} from '../db/database';
 import {inTurns} from '../inTurns';
 
@@ -78,31 +78,49 @@ export const readUnresolvedAlerts = (
     eb(`alerts.${owner}`, '=', id).and('alerts.resolvedAt', 'is', null),
   );
 
-/** Without `state`, the unresolved alerts match. */
-export type AlertQuery = {
-  eventId: number;
-  state?: AlertState;
-  type?: AlertType;
+const readLastResolvedAlerts = (db: Db, eventId: number): Promise<Alert[]> =>
+  readAlerts(db, eb =>
+    eb(
+      'alerts.id',
+      'in',
+      db
+        .selectFrom('alerts')
+        .select('id')
+        .where('eventId', '=', eventId)
+        .where('resolvedAt', 'is not', null)
+        .orderBy('resolvedAt', 'desc')
+        .orderBy('id', 'desc')
+        .limit(RESOLVED_LISTED),
+    ),
+  );
+
+/** Without `state`, returns the unresolved alerts. */
+export const readEventAlerts = async (
+  db: Db,
+  eventId: number,
+  state?: AlertState,
+): Promise<Alert[]> => {
+  const alerts = await (state === 'resolved'
+    ? readLastResolvedAlerts(db, eventId)
+    : readUnresolvedAlerts(db, 'eventId', eventId));
+  return alerts.filter(alert => !state || alert.state === state);
 };
 
-export const readEventAlerts = (
-  db: Db,
-  {eventId, state, type}: AlertQuery,
-): Promise<Alert[]> => {
-  let ids = db.selectFrom('alerts').select('id').where('eventId', '=', eventId);
-  if (type) {
-    ids = ids.where('type', '=', type);
-  }
-  if (state) {
-    ids = ids.where('state', '=', state);
-  }
-  ids =
-    state === 'resolved'
-      ? ids
-          .where('resolvedAt', 'is not', null)
-          .orderBy('resolvedAt', 'desc')
-          .orderBy('id', 'desc')
-          .limit(RESOLVED_LISTED)
-      : ids.where('resolvedAt', 'is', null);
-  return readAlerts(db, eb => eb('alerts.id', 'in', ids));
-};
+/** Covers every event of `staffId` that is not closed. */
+export const readOpenSosAlerts = (db: Db, staffId: number): Promise<Alert[]> =>
+  readAlerts(db, eb =>
+    eb('alerts.type', '=', 'sos')
+      .and('alerts.state', '=', 'open')
+      // Implied by `state`, but this column is indexed.
+      .and('alerts.resolvedAt', 'is', null)
+      .and(
+        'alerts.eventId',
+        'in',
+        db
+          .selectFrom('eventStaff')
+          .innerJoin('events', 'events.id', 'eventStaff.eventId')
+          .select('events.id')
+          .where('staffId', '=', staffId)
+          .where('status', '<>', 'closed'),
+      ),
+  );

@@ -2,12 +2,11 @@ import {
   alert,
   alertChange,
   alertState,
-  alertType,
   sosRequest,
 } from '../../core/api/alerts';
 import {listOf} from '../../core/api/common';
 import {SECOND_MS} from '../../core/clock';
-import {staffOf, tokenCheckedByHandler} from '../access/rules';
+import {anyStaff, staffOf, tokenCheckedByHandler} from '../access/rules';
 import {hashToken} from '../access/tokens';
 import type {Feature} from '../context';
 import {openDatabase, openPool} from '../db/database';
@@ -16,6 +15,7 @@ import {sendJson} from '../http/sendJson';
 import {answerAlert} from './answerAlert';
 import {locateSos} from './locateSos';
 import {createSosDesk} from './raiseSos';
+import {readOpenSosAlerts} from './readAlerts';
 
 const SOS_CONNECTIONS = 2;
 /** Under the 10 s after which a phone sends its SOS again. */
@@ -61,15 +61,25 @@ export const alertRoutes: Feature = async (app, context) => {
       schema: {
         summary:
           'List the unresolved alerts, or the last 200 resolved, newest first',
-        querystring: eventIdQuery.extend({
-          state: alertState.optional(),
-          type: alertType.optional(),
-        }),
+        querystring: eventIdQuery.extend({state: alertState.optional()}),
         response: {200: listOf(alert)},
       },
     },
-    async ({query}, reply) =>
-      sendJson(reply, await background.readAlerts(query)),
+    async ({query: {eventId, state}}, reply) =>
+      sendJson(reply, await background.readAlerts(eventId, state)),
+  );
+
+  app.get(
+    '/alerts/open-sos',
+    {
+      config: anyStaff,
+      schema: {
+        summary:
+          "List each unacknowledged SOS in the caller's events that are not closed, newest first",
+        response: {200: listOf(alert)},
+      },
+    },
+    async ({staff}) => ({items: await readOpenSosAlerts(db, staff.id)}),
   );
 
   app.patch(

@@ -1,6 +1,6 @@
+import type {AlertState} from '../../core/api/alerts';
 import type {Assignment} from '../access/rules';
 import {readEventAlerts} from '../alerts/readAlerts';
-import type {AlertQuery} from '../alerts/readAlerts';
 import {joinCodeMail} from '../codes/joinCodeMail';
 import {readCodeListJson} from '../codes/readCodeList';
 import type {Foundation} from '../context';
@@ -44,7 +44,7 @@ export type BackgroundService = {
   readCodes(eventId: number): Promise<Uint8Array>;
   readPassages(checkpointId: number): Promise<Uint8Array>;
   readPassageColumns(checkpointId: number): Promise<Uint8Array>;
-  readAlerts(query: AlertQuery): Promise<Uint8Array>;
+  readAlerts(eventId: number, state?: AlertState): Promise<Uint8Array>;
   readCsvExport(name: ExportName, viewer: Assignment): Promise<Uint8Array>;
   /** Starts no more mail or sweeps, and resolves when those in progress have ended. */
   stopJobs(): Promise<void>;
@@ -88,8 +88,8 @@ export const startBackgroundService = (
       encodeJson({items: await readPassages(db, checkpointId)}),
     readPassageColumns: async checkpointId =>
       encodeJson(await readPassageColumns(db, checkpointId)),
-    readAlerts: async query =>
-      encodeJson({items: await readEventAlerts(db, query)}),
+    readAlerts: async (eventId, state) =>
+      encodeJson({items: await readEventAlerts(db, eventId, state)}),
     readCsvExport: (name, viewer) => readCsvExport(db, name, viewer),
     stopJobs: () => jobs.stop(),
     close: async () => {

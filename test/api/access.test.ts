@@ -36,6 +36,7 @@ const ROUTES = {
     'PUT /auth/push',
     'GET /events',
     'POST /events',
+    'GET /alerts/open-sos',
     'POST /downloads',
     'DELETE /auth/session',
   ],
