@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {space} from '../theme';
@@ -11,6 +12,8 @@ type PageProps = Partial<TitleBarProps> & {
   footer?: ReactNode;
   /** Leaves room for two columns on a laptop. */
   wide?: boolean;
+  /** Takes keyboard focus. */
+  autoFocus?: boolean;
   children: ReactNode;
 };
 
@@ -21,40 +24,51 @@ const Page = ({
   layout = 'scroll',
   footer,
   wide,
+  autoFocus,
   children,
-}: PageProps): ReactElement => (
-  <View role="main" style={styles.fill}>
-    {title !== undefined && (
-      <View style={[styles.column, wide && styles.wide]}>
-        <TitleBar title={title} left={left} right={right} />
-      </View>
-    )}
-    {layout === 'list' ? (
-      <View style={[styles.column, wide && styles.wide, styles.fill]}>
-        {children}
-      </View>
-    ) : (
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.column,
-          wide && styles.wide,
-          styles.padded,
-          layout === 'centred' && styles.centred,
-        ]}>
-        {children}
-      </ScrollView>
-    )}
-    {footer ? (
-      <View style={[styles.column, wide && styles.wide, styles.padded]}>
-        {footer}
-      </View>
-    ) : null}
-  </View>
-);
+}: PageProps): ReactElement => {
+  const main = useRef<View>(null);
+  useEffect(() => {
+    if (autoFocus) {
+      main.current?.focus();
+    }
+  }, [autoFocus]);
+
+  return (
+    <View ref={main} role="main" tabIndex={-1} style={styles.main}>
+      {title !== undefined && (
+        <View style={[styles.column, wide && styles.wide]}>
+          <TitleBar title={title} left={left} right={right} />
+        </View>
+      )}
+      {layout === 'list' ? (
+        <View style={[styles.column, wide && styles.wide, styles.fill]}>
+          {children}
+        </View>
+      ) : (
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.column,
+            wide && styles.wide,
+            styles.padded,
+            layout === 'centred' && styles.centred,
+          ]}>
+          {children}
+        </ScrollView>
+      )}
+      {footer ? (
+        <View style={[styles.column, wide && styles.wide, styles.padded]}>
+          {footer}
+        </View>
+      ) : null}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
+  main: {flex: 1, outlineWidth: 0},
   fill: {flex: 1},
   column: {
     width: '100%',

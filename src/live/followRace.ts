@@ -12,7 +12,7 @@ import type {FeedSource, FeedStatus, LiveEvent} from './liveFeed';
 import type {Roster} from './roster';
 
 const REDRAW_MS = SECOND_MS;
-const SOS_REPEAT_MS = 4 * SECOND_MS;
+export const SOS_REPEAT_MS = 4 * SECOND_MS;
 /** How soon a silent runner is noticed to be overdue. */
 const REVIEW_ALERTS_MS = 5 * SECOND_MS;
 

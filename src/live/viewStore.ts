@@ -19,6 +19,8 @@ type ViewState = {
   alertsTab: AlertsTab;
   /** Presses of the SOS banner. Each returns Participant Detail to its top. */
   respondCount: number;
+  /** The participant of the last such press. */
+  respondedToId: string | null;
 };
 
 export const useViewStore = create<ViewState>(() => ({
@@ -30,6 +32,7 @@ export const useViewStore = create<ViewState>(() => ({
   fieldTab: 'list',
   alertsTab: 'urgent',
   respondCount: 0,
+  respondedToId: null,
 }));
 
 export const showList = (listFilter: FieldFilter): void =>

@@ -11,6 +11,7 @@ import Backdrop from '../components/Backdrop';
 import CommitteeFrame from '../components/committee/CommitteeFrame';
 import RaceWatch from '../components/committee/RaceWatch';
 import Wall from '../components/committee/Wall';
+import DialogHost from '../components/DialogHost';
 import {committeeScreens} from '../screens/committee/routes';
 import SignInScreen from '../screens/committee/SignInScreen';
 import {organiserScreens} from '../screens/organiser/routes';
@@ -102,6 +103,7 @@ const AppStack = (): ReactElement => {
         )}
       </Stack.Navigator>
       {token !== null && <RaceWatch />}
+      <DialogHost />
     </NavigationContainer>
   );
 };

@@ -9,7 +9,7 @@ import {useNoticeStore} from '../../live/noticeStore';
 import {useOpenSos} from '../../live/useOpenSos';
 import LiveEventNotices from './LiveEventNotices';
 import NoticeStrip from './NoticeStrip';
-import SosBanner from './SosBanner';
+import SosBanners from './SosBanners';
 import {useWide} from '../useWide';
 
 /** An SOS, and every reason why this screen might miss one. */
@@ -29,8 +29,13 @@ const Notices = (): ReactElement => {
     mayAlarm && !blocked && !push && !wide && !knowsToStayOpen;
 
   return (
-    <View role="region" aria-label="Alarms and notices">
-      {openSos.length > 0 && <SosBanner alerts={openSos} />}
+    <View
+      role="region"
+      aria-label="Alarms and notices"
+      onLayout={({nativeEvent}) =>
+        useNoticeStore.setState({height: nativeEvent.layout.height})
+      }>
+      <SosBanners />
       <LiveEventNotices />
       {event && status === 'lost' && (
         <NoticeStrip

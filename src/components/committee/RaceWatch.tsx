@@ -7,6 +7,7 @@ import {usePorts} from '../../contexts/PortsContext';
 import {useStaffApi} from '../../contexts/StaffApiContext';
 import {useFieldStore} from '../../live/fieldStore';
 import {useNoticeStore} from '../../live/noticeStore';
+import {useUnwatchedSosAlarm} from '../../live/useUnwatchedSosAlarm';
 import {useViewStore} from '../../live/viewStore';
 import RaceFeed from './RaceFeed';
 import {useEventChoice} from './useEventChoice';
@@ -50,6 +51,7 @@ const RaceWatch = (): ReactElement | undefined => {
   const event = useWatchedEvent();
   useEventChoice();
   usePush();
+  useUnwatchedSosAlarm();
   useEffect(
     () => () => useNoticeStore.setState(useNoticeStore.getInitialState()),
     [],

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Alert} from '../../../core/api/alerts';
 import {agoText, routeKmText} from '../../../core/format';
+import {useEvents} from '../../api/eventQueries';
 import {useFieldStore} from '../../live/fieldStore';
 import {centreOn, useViewStore} from '../../live/viewStore';
 import {joinFacts} from '../../live/words';
@@ -11,21 +12,24 @@ import Icon from '../Icon';
 import Tappable from '../Tappable';
 import {useOpenParticipant} from './useOpenParticipant';
 
+/** Any larger, and the bib would not fit beside the button on a small phone. */
+const MAX_FONT_SCALE = 1.3;
+
 type SosBannerProps = {
   /** At least one, newest first. */
   alerts: Alert[];
-  /** Set when `alerts` are not from the watched event. */
-  eventName?: string;
+  showsEventName?: boolean;
   onRespond?(): void;
 };
 
 const SosBanner = ({
   alerts: [newest, ...others],
-  eventName,
+  showsEventName,
   onRespond,
 }: SosBannerProps): ReactElement => {
   const openParticipant = useOpenParticipant();
   const now = useFieldStore(state => state.now);
+  const event = useEvents().data?.items.find(({id}) => id === newest.eventId);
 
   const handlePress = (): void => {
     onRespond?.();
@@ -33,13 +37,14 @@ const SosBanner = ({
     useViewStore.setState(({respondCount}) => ({
       alertsTab: 'urgent',
       respondCount: respondCount + 1,
+      respondedToId: newest.participantId,
     }));
     openParticipant(newest.participantId);
   };
 
   const title = `SOS from ${newest.bib} ${newest.name}`;
   const detail = joinFacts(
-    eventName !== undefined && `In ${eventName}`,
+    showsEventName && event && `In ${event.name}`,
     others.length > 0 && `and ${others.length} more`,
     newest.progressM !== null && routeKmText(newest.progressM),
     now > 0 && agoText(now - Date.parse(newest.raisedAt)),
@@ -54,6 +59,7 @@ const SosBanner = ({
       <Icon name="exclamation-circle" size={28} color={colors.white} />
       <View style={styles.text}>
         <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           role="alert"
           aria-live="assertive"
           variant="heading"
@@ -61,12 +67,19 @@ const SosBanner = ({
           numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="label" color={colors.white} numberOfLines={1}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="label"
+          color={colors.white}
+          numberOfLines={1}>
           {detail}
         </AppText>
       </View>
       <View style={styles.pill}>
-        <AppText variant="strong" color={colors.danger}>
+        <AppText
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          variant="strong"
+          color={colors.danger}>
           Respond
         </AppText>
       </View>

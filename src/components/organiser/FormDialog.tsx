@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import type {ReactElement, ReactNode} from 'react';
 import {useFormState} from 'react-hook-form';
@@ -31,7 +30,6 @@ const FormDialog = <Values extends FieldValues, Output extends object>({
   children,
 }: FormDialogProps<Values, Output>): ReactElement => {
   const {isDirty, defaultValues} = useFormState({control: form.control});
-  const isFocused = useIsFocused();
   const [discarding, setDiscarding] = useState(false);
   const blockedExit = useBlockedExit(isDirty);
   const saving = useStaffAction((api, values: Output) =>
@@ -49,8 +47,7 @@ const FormDialog = <Values extends FieldValues, Output extends object>({
   return (
     <Dialog
       title={`${isNew ? 'Add' : 'Edit'} ${what}`}
-      visible={isFocused}
-      closesOnRespond={!isDirty}
+      hasUnsavedInput={isDirty}
       onClose={handleCancel}
       buttons={
         <>

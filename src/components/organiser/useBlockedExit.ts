@@ -16,7 +16,7 @@ export const useBlockedExit = (isDirty: boolean): BlockedExit | null => {
   const [action, setAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(isDirty, ({data}) => {
-    // iOS presents no modal from a covered screen.
+    // A covered screen shows no dialog.
     if (!navigation.isFocused()) {
       navigation.dispatch(StackActions.popTo(route.name, route.params));
     }

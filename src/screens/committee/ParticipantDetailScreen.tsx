@@ -5,6 +5,7 @@ import {statusOf} from '../../api/client';
 import {useWatchedEvent} from '../../api/eventQueries';
 import LastKnownPosition from '../../components/committee/detail/LastKnownPosition';
 import ParticipantFacts from '../../components/committee/detail/ParticipantFacts';
+import UnwatchedSosPosition from '../../components/committee/detail/UnwatchedSosPosition';
 import Failure from '../../components/Failure';
 import IconButton from '../../components/IconButton';
 import Loading from '../../components/Loading';
@@ -31,6 +32,7 @@ const ParticipantDetailScreen = ({
   const runner = useRunner(participantId);
   const query = useParticipant(participantId, runner);
   const respondCount = useViewStore(state => state.respondCount);
+  const respondedToId = useViewStore(state => state.respondedToId);
   const person = query.data;
   const eventId = person?.eventId;
 
@@ -70,6 +72,7 @@ const ParticipantDetailScreen = ({
     ) : (
       <>
         {runner && <LastKnownPosition runner={runner} now={now} />}
+        <UnwatchedSosPosition participantId={participantId} />
         <Loading what="the participant" query={query} />
       </>
     );
@@ -78,6 +81,7 @@ const ParticipantDetailScreen = ({
   return (
     <Page
       key={[participantId, respondCount].join()}
+      autoFocus={participantId === respondedToId}
       title="Participant"
       left={
         !wide && (

@@ -1,3 +1,4 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
 import {
   fireEvent,
@@ -7,6 +8,7 @@ import {
 } from '@testing-library/react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
+import DialogHost from '../../../src/components/DialogHost';
 import SosButton from '../../../src/components/participant/SosButton';
 
 test('a screen reader raises an SOS by activating the button and confirming', async () => {
@@ -17,7 +19,10 @@ test('a screen reader raises an SOS by activating the button and confirming', as
   render(
     <QueryClientProvider client={queryClient}>
       <SafeAreaInsetsContext value={{top: 0, right: 0, bottom: 0, left: 0}}>
-        <SosButton onRaise={onRaise} onCountdown={jest.fn()} />
+        <NavigationContainer>
+          <SosButton onRaise={onRaise} onCountdown={jest.fn()} />
+          <DialogHost />
+        </NavigationContainer>
       </SafeAreaInsetsContext>
     </QueryClientProvider>,
     {

@@ -2,15 +2,16 @@ import {expect} from '@playwright/test';
 import {SECOND_MS} from '../../../core/clock';
 import {ok} from '../../support/testClient';
 import {SCREENS, test} from '../support/fixtures';
-import {getButton, getCoordinates} from '../support/locators';
+import {getButton, getCoordinates, getTab} from '../support/locators';
 import {addTrackedRunner, getSosBanner, TOM, ZOE} from './helpers';
 
 let zoe;
+let zoeSos;
 let page;
 
 test.beforeEach(async ({race, openConsole}) => {
   zoe = await addTrackedRunner(race, ZOE);
-  await zoe.sendSos();
+  zoeSos = await zoe.sendSos();
   page = await openConsole({
     staff: race.organiser,
     viewport: SCREENS.smallPhone,
@@ -57,4 +58,38 @@ test('Respond shows the copy button for rescuers without scrolling', async () =>
   await expect(getButton(page, 'Copy text for rescuers')).toBeInViewport({
     ratio: 1,
   });
+});
+
+test('Respond moves keyboard focus to Participant Detail', async () => {
+  await page.setViewportSize(SCREENS.laptop);
+  await getTab(page, 'Events').click();
+
+  await getSosBanner(page).press('Enter');
+
+  await expect(
+    page.getByRole('main').filter({hasText: ZOE.name}),
+  ).toBeFocused();
+});
+
+test('another operator’s acknowledgement disables the buttons that it moves', async ({
+  race,
+}) => {
+  await getSosBanner(page).click();
+  await expect(getButton(page, 'Copy text for rescuers')).toBeVisible();
+  await expect(getButton(page, 'Mark SOS resolved')).toBeEnabled();
+  const spy = await getButton(page, 'Mark SOS resolved').evaluateHandle(
+    button => {
+      const state = {wasDisabled: false};
+      new MutationObserver(() => {
+        state.wasDisabled ||= button.ariaDisabled === 'true';
+      }).observe(button, {attributes: true});
+      return state;
+    },
+  );
+
+  await ok(
+    race.organiser.patch(`/alerts/${zoeSos.id}`, {state: 'acknowledged'}),
+  );
+
+  await expect.poll(() => spy.jsonValue()).toEqual({wasDisabled: true});
 });

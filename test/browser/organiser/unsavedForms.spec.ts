@@ -38,6 +38,38 @@ test('Respond on an unsaved event form opens the participant', async () => {
   await expect(getCoordinates(page)).toHaveText(zoe.coordinates);
 });
 
+test('a save that finishes after Respond leaves the participant open', async () => {
+  await getButton(page, /^Ridge Trail/).click();
+  await getButton(page, /^Edit/).click();
+  await getTextField(page, 'Event name').fill('Valley 10K');
+  const heldRequests = [];
+  await page.route(/\/events\/\d+$/, request => heldRequests.push(request), {
+    times: 1,
+  });
+  await getButton(page, 'Save').click();
+  await zoe.sendSos();
+  await getSosBanner(page).click();
+
+  await heldRequests[0].continue();
+
+  await expect(page.locator('[aria-busy="true"]')).toHaveCount(0);
+  await expect(getCoordinates(page)).toHaveText(zoe.coordinates);
+});
+
+test('a dialog is hidden when browser forward covers its screen', async () => {
+  await getButton(page, /^Ridge Trail/).click();
+  await zoe.sendSos();
+  await getSosBanner(page).click();
+  await page.waitForURL(zoe.detailPath);
+  await page.goBack();
+  await getButton(page, 'Close event').click();
+  await expect(getDialog(page)).toBeVisible();
+
+  await page.goForward();
+
+  await expect(getDialog(page)).toBeHidden();
+});
+
 test.describe('with an unsaved participant dialog', () => {
   const respondToSos = async () => {
     await zoe.sendSos();
@@ -74,6 +106,13 @@ test.describe('with an unsaved participant dialog', () => {
     await getButton(page, 'Discard').click();
 
     await expect(getRegion(page, 'Live map')).toBeVisible();
+  });
+
+  test('a confirmation shares its modal', async () => {
+    await getButton(page, 'Cancel').click();
+
+    await expect(getButton(page, 'Discard')).toBeVisible();
+    await expect(getDialog(page).getByText('Add participant')).toBeAttached();
   });
 
   test('browser back requires confirmation', async () => {

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import type {Alert, AlertChange} from '../../../../core/api/alerts';
+import {useNoticeStore} from '../../../live/noticeStore';
 import {colors} from '../../../theme';
 import AppText from '../../AppText';
 import Button from '../../Button';
@@ -25,8 +26,9 @@ const AlertButtons = ({
 }: AlertButtonsProps): ReactElement => {
   const change = useAlertChange(alert.id);
   const [sosToResolve, setSosToResolve] = useState<Alert>();
+  const noticesHeight = useNoticeStore(state => state.height);
   // A press just after a move was aimed at the alert that was there before.
-  const isSettled = useIsSettled(positionKey);
+  const isSettled = useIsSettled([positionKey, noticesHeight].join());
   const pending = change.isPending ? change.variables.state : null;
   const handleChange = (
     state: AlertChange['state'],

@@ -17,8 +17,9 @@ const ParticipantAlerts = ({
   const alerts = (board?.all ?? [])
     .filter(alert => alert.participantId === participantId)
     .sort((a, b) => Number(b.type === 'sos') - Number(a.type === 'sos'));
+  const positionKey = alerts.map(({id, state}) => `${id} ${state}`).join();
 
-  return alerts.map((alert, index) => {
+  return alerts.map(alert => {
     const {ink, tint} = tones[markerTones[alert.type]];
     return (
       <View
@@ -30,7 +31,7 @@ const ParticipantAlerts = ({
         </AppText>
         <AlertButtons
           alert={alert}
-          positionKey={String(index)}
+          positionKey={positionKey}
           resolveLabel={alert.type === 'sos' ? 'Mark SOS resolved' : 'Resolve'}
         />
       </View>

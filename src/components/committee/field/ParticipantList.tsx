@@ -12,6 +12,7 @@ import {
   useCourseId,
   useViewStore,
 } from '../../../live/viewStore';
+import {useHasOpenDialog} from '../../../stores/dialogStore';
 import {space} from '../../../theme';
 import AppText from '../../AppText';
 import Button from '../../Button';
@@ -35,6 +36,7 @@ const ParticipantList = ({
   selectedId,
 }: ParticipantListProps): ReactElement => {
   const wide = useWide();
+  const hasOpenDialog = useHasOpenDialog();
   const openParticipant = useOpenParticipant();
   const {runners, now} = useField();
   const courseId = useCourseId(event);
@@ -104,7 +106,8 @@ const ParticipantList = ({
         search
         label="Search by bib or name"
         value={search}
-        autoFocus={wide}
+        // A dialog's focus trap would redirect the focus to its confirm button.
+        autoFocus={wide && !hasOpenDialog}
         submitBehavior={wide ? 'submit' : 'blurAndSubmit'}
         onChangeText={text => useViewStore.setState({search: text})}
         onSubmitEditing={handleEnter}

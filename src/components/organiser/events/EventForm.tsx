@@ -1,5 +1,9 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {StackActions, useNavigation} from '@react-navigation/native';
+import {
+  StackActions,
+  useIsFocused,
+  useNavigation,
+} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
@@ -64,6 +68,7 @@ const getEventChange = (before: EventInput, after: EventInput): EventChange => {
 
 const EventForm = ({event}: EventFormProps): ReactElement => {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const wide = useWide();
   const [initialValues] = useState(() => getInitialValues(event));
   const form = useForm({
@@ -81,11 +86,12 @@ const EventForm = ({event}: EventFormProps): ReactElement => {
   const savedId = saveMutation.data?.id;
   const blockedExit = useBlockedExit(form.formState.isDirty && !savedId);
 
+  // While unfocused, `popTo` would remove the screen that covers the form, such as an SOS.
   useEffect(() => {
-    if (savedId) {
+    if (savedId && isFocused) {
       navigation.dispatch(StackActions.popTo('Event', {id: savedId}));
     }
-  }, [navigation, savedId]);
+  }, [navigation, savedId, isFocused]);
 
   const handleSave = form.handleSubmit(input => saveMutation.mutate(input));
 
