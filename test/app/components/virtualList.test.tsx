@@ -1,9 +1,9 @@
+import {NavigationContainer} from '@react-navigation/native';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {startTransition, Suspense, use, useState} from 'react';
 import {Text} from 'react-native';
 import VirtualList from '../../../src/components/VirtualList';
 
-jest.mock('@react-navigation/native', () => ({useIsFocused: () => true}));
 jest.useFakeTimers();
 
 const LAYOUT_EVENT = {nativeEvent: {layout: {width: 400, height: 100}}};
@@ -47,7 +47,7 @@ const renderWithPendingTransition = async (
       </Suspense>
     );
   };
-  render(<Parent />);
+  render(<Parent />, {wrapper: NavigationContainer});
   await act(async () => jest.runAllTimers());
   await act(async () => fireEvent.press(screen.getByTestId('start')));
 };
@@ -58,7 +58,7 @@ test.each([
 ])(
   'a layout event that arrives after its cell was %s does not throw',
   (_, remainingNames, expectedNames) => {
-    render(createList(['a', 'b', 'c']));
+    render(createList(['a', 'b', 'c']), {wrapper: NavigationContainer});
     const onLayout = getCellLayoutHandler('C');
     screen.rerender(createList(remainingNames));
 
